@@ -1,0 +1,22 @@
+export const common = {
+  appName: 'Jobsite Timesheet',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  noSite: 'No site',
+  deletedSite: '%{name} (deleted site)',
+  hours: '%{hours} hours',
+  tabs: {
+    today: 'Today',
+    sites: 'Sites',
+    entries: 'Entries',
+    payPeriod: 'Pay period',
+    settings: 'Settings',
+  },
+};

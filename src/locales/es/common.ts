@@ -1,0 +1,24 @@
+import type { Messages } from '../en';
+
+export const common: Messages['common'] = {
+  appName: 'Jobsite Timesheet',
+  add: 'Agregar',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  noSite: 'Sin obra',
+  deletedSite: '%{name} (obra eliminada)',
+  hours: '%{hours} horas',
+  tabs: {
+    today: 'Hoy',
+    sites: 'Obras',
+    entries: 'Registros',
+    payPeriod: 'Periodo',
+    settings: 'Ajustes',
+  },
+};

@@ -1,0 +1,9 @@
+/** Caches `compute` by its argument. The cache is unbounded: use it for small sets of keys. */
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}
