@@ -7,7 +7,7 @@ const ALLOWED_IMPORTS = {
   utils: [],
   locales: ['domain', 'utils'],
   theme: ['domain'],
-  db: ['domain'],
+  db: ['domain', 'utils'],
   api: ['domain', 'utils'],
   ports: ['api', 'db', 'domain', 'utils'],
   services: ['api', 'db', 'domain', 'locales', 'ports', 'utils'],

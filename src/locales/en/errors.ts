@@ -1,6 +1,6 @@
 export const errors = {
-  storageFull: "Your phone's storage is full, so nothing was saved. Free up space and try again.",
-  storageWriteFailed: "That couldn't be saved on this phone, so nothing was changed. Try again.",
+  storageWriteFailed:
+    "That couldn't be saved, so nothing changed. Your phone's storage may be full: free up space and try again.",
   unexpected: 'Something went wrong. Try again.',
   recovery: {
     startupTitle: "Your hours couldn't be opened",

@@ -1,9 +1,8 @@
 import type { Messages } from '../en';
 
 export const errors: Messages['errors'] = {
-  storageFull:
-    'El almacenamiento del teléfono está lleno y no se guardó nada. Libera espacio e inténtalo de nuevo.',
-  storageWriteFailed: 'No se pudo guardar en este teléfono y no cambió nada. Inténtalo de nuevo.',
+  storageWriteFailed:
+    'No se pudo guardar y no cambió nada. Puede que el teléfono no tenga espacio: libera un poco e inténtalo de nuevo.',
   unexpected: 'Algo salió mal. Inténtalo de nuevo.',
   recovery: {
     startupTitle: 'No se pudieron abrir tus horas',

@@ -1,0 +1,40 @@
+import type { Timestamp } from './dates';
+
+export const SITE_COLORS = [
+  '#3B82F6',
+  '#F59E0B',
+  '#10B981',
+  '#A855F7',
+  '#EC4899',
+  '#06B6D4',
+  '#F97316',
+  '#64748B',
+] as const;
+export type SiteColor = (typeof SITE_COLORS)[number];
+
+export const MAX_NAME_LENGTH = 60;
+export const MIN_RADIUS_M = 50;
+export const DEFAULT_RADIUS_M = 150;
+export const MAX_RADIUS_M = 1000;
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface Site extends Coordinates {
+  id: string;
+  name: string;
+  color: SiteColor;
+  radiusM: number;
+  detectEnabled: boolean;
+  wifiSsids: string[];
+  clientName: string | null;
+  /** Overrides the default hourly rate. */
+  rateCents: number | null;
+  /** A deleted site keeps its row, so that past entries keep their name, client and rate. */
+  deletedAt: Timestamp | null;
+  createdAt: Timestamp;
+}
+
+export type WithSite<Item> = Item & { site: Site | null };
