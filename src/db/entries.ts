@@ -1,0 +1,78 @@
+import { and, between, eq, gt, gte, isNull, lt, type SQL } from 'drizzle-orm';
+
+import type { DateRange, Timestamp } from '@/domain/dates';
+import type { TimeEntry } from '@/domain/entry';
+import { MAX_ENTRY_MS } from '@/domain/entryValidation';
+
+import type { Database } from './database';
+import { breaks, entries } from './schema/entries';
+
+const breakColumns = { id: breaks.id, start: breaks.start, end: breaks.end, unpaid: breaks.unpaid };
+
+/** Lists the entries that match `condition` with their breaks, in order of `start`. */
+export function listEntriesWhere(db: Database, condition: SQL | undefined): TimeEntry[] {
+  const rows = db
+    .select({ entryRow: entries, breakRow: breakColumns })
+    .from(entries)
+    .leftJoin(breaks, eq(breaks.entryId, entries.id))
+    .where(condition)
+    .orderBy(breaks.start)
+    .all();
+  const entriesById = new Map<string, TimeEntry>();
+  for (const { entryRow, breakRow } of rows) {
+    const entry = entriesById.get(entryRow.id) ?? { ...entryRow, breaks: [] };
+    if (breakRow) entry.breaks.push(breakRow);
+    entriesById.set(entry.id, entry);
+  }
+  // Sorted here because ORDER BY start makes SQLite scan that index instead of using `condition`'s.
+  return [...entriesById.values()].sort((a, b) => a.start - b.start);
+}
+
+export function findEntry(db: Database, id: string): TimeEntry | null {
+  return listEntriesWhere(db, eq(entries.id, id))[0] ?? null;
+}
+
+export function findRunningEntry(db: Database): TimeEntry | null {
+  return listEntriesWhere(db, isNull(entries.end))[0] ?? null;
+}
+
+/** Lists the entries that count toward a date in `range`, whatever their status. */
+export function listEntriesInDateRange(db: Database, range: DateRange): TimeEntry[] {
+  return listEntriesWhere(db, between(entries.date, range.start, range.end));
+}
+
+/** Lists the finished entries that overlap `from` to `to`. A null `to` has no upper bound. */
+export function listFinishedEntriesBetween(
+  db: Database,
+  from: Timestamp,
+  to: Timestamp | null,
+): TimeEntry[] {
+  return listEntriesWhere(
+    db,
+    and(
+      // Implied by the next condition; it bounds the index range.
+      gte(entries.start, from - MAX_ENTRY_MS),
+      gt(entries.end, from),
+      to === null ? undefined : lt(entries.start, to),
+    ),
+  );
+}
+
+/** Inserts or replaces `entry` and its breaks, without validation. */
+export function upsertEntry(db: Database, entry: TimeEntry): void {
+  const { id, breaks: entryBreaks, ...fields } = entry;
+  db.insert(entries)
+    .values({ id, ...fields })
+    .onConflictDoUpdate({ target: entries.id, set: fields })
+    .run();
+  db.delete(breaks).where(eq(breaks.entryId, id)).run();
+  if (entryBreaks.length > 0) {
+    db.insert(breaks)
+      .values(entryBreaks.map((item) => ({ ...item, entryId: id })))
+      .run();
+  }
+}
+
+export function deleteEntryRow(db: Database, id: string): void {
+  db.delete(entries).where(eq(entries.id, id)).run();
+}

@@ -1,0 +1,48 @@
+CREATE TABLE `breaks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`entry_id` text NOT NULL,
+	`start_at` integer NOT NULL,
+	`end_at` integer,
+	`unpaid` integer NOT NULL,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `breaks_entry` ON `breaks` (`entry_id`);--> statement-breakpoint
+CREATE TABLE `entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`site_id` text,
+	`start_at` integer NOT NULL,
+	`end_at` integer,
+	`tz_offset_min` integer NOT NULL,
+	`end_tz_offset_min` integer,
+	`date` text NOT NULL,
+	`source` text NOT NULL,
+	`status` text NOT NULL,
+	`note` text,
+	`rate_cents` integer,
+	`submission_id` text,
+	`submitted_minutes` integer,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`site_id`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "entries_running_has_no_end" CHECK((status = 'running') = (end_at is null))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `entries_single_running` ON `entries` (`status`) WHERE end_at is null;--> statement-breakpoint
+CREATE INDEX `entries_start` ON `entries` (`start_at`);--> statement-breakpoint
+CREATE INDEX `entries_date` ON `entries` (`date`,`start_at`);--> statement-breakpoint
+CREATE INDEX `entries_site_date` ON `entries` (`site_id`,`date`,`start_at`);--> statement-breakpoint
+CREATE INDEX `entries_submission` ON `entries` (`submission_id`);--> statement-breakpoint
+CREATE TABLE `sites` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`color` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`radius_m` integer NOT NULL,
+	`detect_enabled` integer NOT NULL,
+	`wifi_ssids` text NOT NULL,
+	`client_name` text,
+	`rate_cents` integer,
+	`deleted_at` integer,
+	`created_at` integer NOT NULL
+);

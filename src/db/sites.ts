@@ -1,0 +1,38 @@
+import { eq, inArray, isNull, sql } from 'drizzle-orm';
+
+import type { Site, WithSite } from '@/domain/site';
+
+import type { Database } from './database';
+import { sites } from './schema/sites';
+
+/** Finds a site by `id`, even a deleted one. */
+export function findSite(db: Database, id: string | null): Site | null {
+  if (id === null) return null;
+  return db.select().from(sites).where(eq(sites.id, id)).get() ?? null;
+}
+
+/** Lists the sites that are not deleted, by name. */
+export function listActiveSites(db: Database): Site[] {
+  return db
+    .select()
+    .from(sites)
+    .where(isNull(sites.deletedAt))
+    .orderBy(sql`${sites.name} collate nocase`)
+    .all();
+}
+
+/** Adds each item's site, deleted or not, reading only the sites that `items` refer to. */
+export function attachSites<Item extends { siteId: string | null }>(
+  db: Database,
+  items: Item[],
+): WithSite<Item>[] {
+  const siteIds = [...new Set(items.flatMap((item) => item.siteId ?? []))];
+  const rows = db.select().from(sites).where(inArray(sites.id, siteIds)).all();
+  const sitesById = new Map<string | null, Site>(rows.map((site) => [site.id, site]));
+  return items.map((item) => ({ ...item, site: sitesById.get(item.siteId) ?? null }));
+}
+
+export function upsertSite(db: Database, site: Site): void {
+  const { id, ...fields } = site;
+  db.insert(sites).values(site).onConflictDoUpdate({ target: sites.id, set: fields }).run();
+}
