@@ -1,0 +1,7 @@
+import type { Unsubscribe } from '@/utils/emitter';
+
+export interface AppState {
+  isForeground(): boolean;
+  /** Calls `listener` on each move between foreground and background. */
+  onChange(listener: (isForeground: boolean) => void): Unsubscribe;
+}

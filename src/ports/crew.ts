@@ -1,0 +1,3 @@
+export interface CrewDependencies {
+  apiBaseUrl: string | null;
+}

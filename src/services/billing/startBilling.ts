@@ -1,0 +1,3 @@
+import type { AppContext } from '../context';
+
+export function startBilling(_context: AppContext): void {}

@@ -1,0 +1,3 @@
+import type { AppContext } from '../context';
+
+export function startCrewSync(_context: AppContext): void {}

@@ -1,0 +1,5 @@
+export type DetectionState = object;
+
+export function createDetectionState(): DetectionState {
+  return {};
+}
