@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from typing import Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import Dialect, Engine, Enum, MetaData, TypeDecorator, Uuid, create_engine
+from sqlalchemy import URL, Dialect, Engine, Enum, MetaData, TypeDecorator, Uuid, create_engine
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
@@ -46,7 +46,7 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str | URL) -> Engine:
     return create_engine(
         database_url,
         connect_args={"charset": "utf8mb4", "connect_timeout": 5},
