@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useTheme } from '@/theme';
+
+import { KeyboardSafeView } from '../KeyboardSafeView';
+import { ConfirmOutlet } from '../overlays/ConfirmOutlet';
+import { ToastOutlet } from '../overlays/ToastOutlet';
+import { ScrollArea } from '../ScrollArea';
+import { useBottomInset, usePageListProps } from './usePageListProps';
+
+export interface PageContentProps {
+  children: ReactNode;
+  /** When false, the content has no padding: give its list the props of `usePageListProps`. */
+  scrollable?: boolean;
+  /** Pinned below the content, above the tab bar or the keyboard. */
+  footer?: ReactNode;
+  /** Enables pull to refresh on a scrollable page. */
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  testID?: string;
+}
+
+export function PageFrame({
+  header,
+  children,
+  scrollable = true,
+  footer,
+  onRefresh,
+  refreshing = false,
+  testID,
+}: PageContentProps & { header: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const hasFooter = Boolean(footer);
+  const { contentContainerStyle } = usePageListProps({ hasFooter });
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={onRefresh}
+      tintColor={colors.secondaryText}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+
+  return (
+    <KeyboardSafeView
+      testID={testID}
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        backgroundColor: colors.background,
+      }}
+    >
+      {header}
+      <View style={styles.body}>
+        {scrollable ? (
+          <ScrollArea
+            refreshControl={refreshControl}
+            contentStyle={[contentContainerStyle, styles.content]}
+          >
+            {children}
+          </ScrollArea>
+        ) : (
+          children
+        )}
+        <ToastOutlet edge="bottom" inset={hasFooter ? 0 : bottomInset} />
+      </View>
+      {hasFooter && <View style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</View>}
+      <ConfirmOutlet />
+    </KeyboardSafeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  content: { gap: spacing.md },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,22 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_300Light } from '@expo-google-fonts/inter/300Light';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+
+import { fontFamilies } from './typography';
+
+/** Returns true once loading has ended. After a failure the app runs with the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    [fontFamilies.light]: Inter_300Light,
+    [fontFamilies.regular]: Inter_400Regular,
+    [fontFamilies.medium]: Inter_500Medium,
+    [fontFamilies.semibold]: Inter_600SemiBold,
+    [fontFamilies.bold]: Inter_700Bold,
+    ...Ionicons.font,
+  });
+  return isLoaded || error !== null;
+}
