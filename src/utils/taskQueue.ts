@@ -1,6 +1,7 @@
 export interface TaskQueue {
   /** Runs `task` after every earlier task with the same `key` has settled. */
   enqueue<Result>(key: string, task: () => Promise<Result>): Promise<Result>;
+  isIdle(): boolean;
   /** Resolves when no task is running or waiting. */
   waitUntilIdle(): Promise<void>;
 }
@@ -17,6 +18,7 @@ export function createTaskQueue(): TaskQueue {
       lastTasks.set(key, settled);
       return result;
     },
+    isIdle: () => lastTasks.size === 0,
     async waitUntilIdle() {
       while (lastTasks.size > 0) await Promise.all(lastTasks.values());
     },
