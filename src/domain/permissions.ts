@@ -16,3 +16,37 @@ export function canMonitorRegions(status: PermissionStatus): boolean {
     status.backgroundLocation === 'granted'
   );
 }
+
+/** Both systems refuse background location until foreground location is granted. */
+export const PERMISSION_REQUEST_ORDER: readonly PermissionName[] = [
+  'foregroundLocation',
+  'backgroundLocation',
+  'notifications',
+];
+
+/** The conditions that stop reminders, in the order in which they can be fixed. */
+export const PERMISSION_PROBLEMS = [
+  'locationOff',
+  'locationNotAlways',
+  'locationApproximate',
+  'notificationsOff',
+] as const;
+export type PermissionProblem = (typeof PERMISSION_PROBLEMS)[number];
+
+export function listPermissionProblems(status: PermissionStatus): PermissionProblem[] {
+  const hasForegroundLocation = status.foregroundLocation === 'granted';
+  const isPresent: Record<PermissionProblem, boolean> = {
+    locationOff: !status.isLocationServiceOn,
+    locationNotAlways: !hasForegroundLocation || status.backgroundLocation !== 'granted',
+    // The system has no accuracy setting for an app without location access.
+    locationApproximate: hasForegroundLocation && !status.isLocationPrecise,
+    notificationsOff: status.notifications !== 'granted',
+  };
+  return PERMISSION_PROBLEMS.filter((problem) => isPresent[problem]);
+}
+
+/** Whether a request for `name` would show a system dialog. */
+export function canRequestPermission(status: PermissionStatus, name: PermissionName): boolean {
+  if (name === 'backgroundLocation' && status.foregroundLocation !== 'granted') return false;
+  return status[name] === 'requestable';
+}
