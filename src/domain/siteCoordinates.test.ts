@@ -3,7 +3,10 @@ import fc from 'fast-check';
 import { formatCoordinate, parseCoordinateFields, parseCoordinateInput } from './siteCoordinates';
 
 function expectPair(lat: number, lng: number) {
-  return { kind: 'pair', coordinates: { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) } };
+  return {
+    kind: 'pair',
+    coordinates: { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) },
+  };
 }
 
 describe('parseCoordinateInput', () => {

@@ -101,7 +101,8 @@ function parseAnglePair(text: string): [Angle, Angle] | null {
 function convertAngle({ components, isNegative, hemisphere }: Angle, axis: Axis): CoordinateInput {
   const [degrees = 0, minutes = 0, seconds = 0] = components;
   const magnitude = degrees + minutes / 60 + seconds / 3600;
-  const hasNegativeHemisphere = hemisphere !== undefined && NEGATIVE_HEMISPHERES.includes(hemisphere);
+  const hasNegativeHemisphere =
+    hemisphere !== undefined && NEGATIVE_HEMISPHERES.includes(hemisphere);
   if (hemisphere && !AXES[axis].hemispheres.includes(hemisphere)) {
     return { kind: 'error', code: `${axis}WrongHemisphere` };
   }
@@ -142,9 +143,12 @@ export function parseCoordinateInput(rawText: string, axis: Axis): CoordinateInp
   const text = normalizeSymbols(trimmedText);
   const angle = parseAngle(text);
   const anglePair = parseAnglePair(text);
-  if (angle && anglePair) return { kind: 'error', code: 'coordinateAmbiguous' };
-  if (anglePair) return convertAnglePair(anglePair);
-  return angle ? convertAngle(angle, axis) : { kind: 'error', code: 'coordinateUnreadable' };
+  // `45 31.4` can be a pair or degrees and minutes. `45,52` is always one number.
+  if (angle && anglePair && /\d \d/.test(text)) {
+    return { kind: 'error', code: 'coordinateAmbiguous' };
+  }
+  if (angle) return convertAngle(angle, axis);
+  return anglePair ? convertAnglePair(anglePair) : { kind: 'error', code: 'coordinateUnreadable' };
 }
 
 export interface CoordinateFieldsResult {
