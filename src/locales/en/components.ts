@@ -7,6 +7,7 @@ export const components = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     today: 'Today, %{date}',
+    selected: 'selected',
     chooseStart: 'Tap the first day',
     chooseEnd: 'Now tap the last day',
     dayCount: { one: '1 day', other: '%{count} days' },

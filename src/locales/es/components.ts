@@ -9,6 +9,7 @@ export const components: Messages['components'] = {
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
     today: 'Hoy, %{date}',
+    selected: 'seleccionado',
     chooseStart: 'Toca el primer día',
     chooseEnd: 'Ahora toca el último día',
     dayCount: { one: '1 día', other: '%{count} días' },
