@@ -1,13 +1,22 @@
 import type { CrewDependencies } from '@/ports/crew';
 
-import type { FakeNetwork } from './network';
-import type { SyncStorage } from './stateCell';
+import { createFakePush, type FakePush } from './push';
+import { createStoredCell, type SyncStorage } from './stateCell';
 
-export type FakeCrewDependencies = CrewDependencies;
+export interface FakeCrewDependencies extends CrewDependencies {
+  push: FakePush;
+}
 
-export function createFakeCrewDependencies(
-  _storage: SyncStorage,
-  _network: FakeNetwork,
-): FakeCrewDependencies {
-  return { apiBaseUrl: null };
+/** The phone's side only. Tests and the preview each replace `crewServer` with their own. */
+export function createFakeCrewDependencies(storage: SyncStorage): FakeCrewDependencies {
+  const token = createStoredCell<string | null>(storage, 'sessionToken', null);
+  return {
+    crewServer: null,
+    push: createFakePush(),
+    tokenStorage: {
+      readToken: async () => token.get(),
+      writeToken: async (value) => token.set(value),
+      deleteToken: async () => token.set(null),
+    },
+  };
 }

@@ -65,7 +65,7 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
   }
 
   return {
-    ...createFakeCrewDependencies(storage, network),
+    ...createFakeCrewDependencies(storage),
     clock,
     permissions,
     location,
