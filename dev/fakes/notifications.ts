@@ -14,7 +14,7 @@ export interface FakeNotifications extends Notifications {
   scheduled: StateCell<NotificationRequest[]>;
   /** The notifications in the notification center. */
   presented: StateCell<NotificationRequest[]>;
-  /** Every delivery so far, including those that were dismissed since. */
+  /** Every delivery that alerted the user, including those that were dismissed since. */
   history: StateCell<NotificationRequest[]>;
   /** Presents the scheduled notifications whose time has come. */
   deliverDue(): void;
@@ -43,6 +43,7 @@ export function createFakeNotifications(
       if (permissions.status.get().notifications !== 'granted') continue;
       removeFrom(presented, request.id);
       presented.set([...presented.get(), request]);
+      if (request.isSilent) continue;
       history.set([...history.get(), { ...request, deliverAt: request.deliverAt ?? now }]);
     }
   }
@@ -69,6 +70,10 @@ export function createFakeNotifications(
     async listScheduledIds() {
       deliverDue();
       return scheduled.get().map((request) => request.id);
+    },
+    async listPresentedIds() {
+      deliverDue();
+      return presented.get().map((request) => request.id);
     },
     respond(response) {
       removeFrom(presented, response.notificationId);

@@ -16,6 +16,8 @@ export interface NotificationRequest {
   body: string;
   /** Null delivers the notification immediately. */
   deliverAt: Timestamp | null;
+  /** Adds it to the notification center without a sound, a vibration or a banner. */
+  isSilent?: boolean;
 }
 
 export interface NotificationResponse {
@@ -40,4 +42,6 @@ export interface Notifications {
   remove(id: string): Promise<void>;
   /** Lists the notifications that are waiting for their `deliverAt`. */
   listScheduledIds(): Promise<string[]>;
+  /** Lists the notifications from `schedule` that are in the notification center. */
+  listPresentedIds(): Promise<string[]>;
 }
