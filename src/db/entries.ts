@@ -1,7 +1,8 @@
-import { and, between, eq, gt, gte, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gt, gte, isNull, lt, lte, type SQL } from 'drizzle-orm';
 
-import type { DateRange, Timestamp } from '@/domain/dates';
+import type { DateRange, LocalDate, Timestamp } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/entry';
+import type { EntryFilter } from '@/domain/entryList';
 import { MAX_ENTRY_MS } from '@/domain/entryValidation';
 
 import type { Database } from './database';
@@ -56,6 +57,57 @@ export function listFinishedEntriesBetween(
       to === null ? undefined : lt(entries.start, to),
     ),
   );
+}
+
+/** Lists the finished entries that overlap `from` to `to`, then the running entry if there is one. */
+export function listEntriesBetween(
+  db: Database,
+  from: Timestamp,
+  to: Timestamp | null,
+): TimeEntry[] {
+  const finishedEntries = listFinishedEntriesBetween(db, from, to);
+  const runningEntry = findRunningEntry(db);
+  return runningEntry ? [...finishedEntries, runningEntry] : finishedEntries;
+}
+
+/** Both dates are inclusive. An undefined field does not restrict the result. */
+export interface EntrySelection extends Pick<EntryFilter, 'siteId'> {
+  minDate?: LocalDate;
+  maxDate?: LocalDate;
+}
+
+function toCondition({ siteId, minDate, maxDate }: EntrySelection): SQL | undefined {
+  return and(
+    siteId === null ? isNull(entries.siteId) : undefined,
+    siteId ? eq(entries.siteId, siteId) : undefined,
+    minDate ? gte(entries.date, minDate) : undefined,
+    maxDate ? lte(entries.date, maxDate) : undefined,
+  );
+}
+
+export function listSelectedEntries(db: Database, selection: EntrySelection): TimeEntry[] {
+  return listEntriesWhere(db, toCondition(selection));
+}
+
+/** Lists the date of each of the latest `limit` entries in `selection`, latest first. */
+export function listLatestEntryDates(
+  db: Database,
+  selection: EntrySelection,
+  limit: number,
+): LocalDate[] {
+  return db
+    .select({ date: entries.date })
+    .from(entries)
+    .where(toCondition(selection))
+    .orderBy(desc(entries.date))
+    .limit(limit)
+    .all()
+    .map((row) => row.date);
+}
+
+export function findLatestEntrySiteId(db: Database): string | null {
+  const query = db.select({ siteId: entries.siteId }).from(entries).orderBy(desc(entries.start));
+  return query.limit(1).get()?.siteId ?? null;
 }
 
 /** Inserts or replaces `entry` and its breaks, without validation. */

@@ -99,7 +99,8 @@ export function createRunningEntry(
   };
 }
 
-function clipBreaks(breaks: Break[], start: Timestamp, end: Timestamp): Break[] {
+/** Truncates `breaks` to whole minutes and to `start` and `end`, and drops the empty ones. */
+export function clipBreaks(breaks: Break[], start: Timestamp, end: Timestamp): Break[] {
   return breaks
     .map((item) => ({
       ...item,

@@ -32,13 +32,14 @@ function findOverlap(entry: TimeEntry, otherEntries: TimeEntry[]): EntryViolatio
   return conflictingEntry ? { code: 'overlap', conflictingEntry } : null;
 }
 
-function findBreakViolation(entry: TimeEntry): EntryViolation | null {
+function findBreakViolation(entry: TimeEntry, now: Timestamp): EntryViolation | null {
   const sortedBreaks: Break[] = [...entry.breaks].sort((a, b) => a.start - b.start);
   let previousEnd = -Infinity;
   for (const { id: breakId, start, end: recordedEnd } of sortedBreaks) {
     const end = recordedEnd ?? Infinity;
     if (end <= start) return { code: 'breakEndNotAfterStart', breakId };
-    if (start < entry.start || end > (entry.end ?? Infinity)) {
+    const isLeftOpen = recordedEnd === null && entry.end !== null;
+    if (isLeftOpen || start < entry.start || (recordedEnd ?? start) > (entry.end ?? now)) {
       return { code: 'breakOutsideEntry', breakId };
     }
     if (start < previousEnd) return { code: 'breaksOverlap', breakId };
@@ -54,6 +55,8 @@ export function findEntryViolation(
   now: Timestamp,
 ): EntryViolation | null {
   return (
-    findTimeViolation(entry, now) ?? findOverlap(entry, otherEntries) ?? findBreakViolation(entry)
+    findTimeViolation(entry, now) ??
+    findOverlap(entry, otherEntries) ??
+    findBreakViolation(entry, now)
   );
 }

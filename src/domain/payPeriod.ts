@@ -70,3 +70,11 @@ export function getPayPeriod(rule: PayPeriodRule, date: LocalDate): DateRange {
       return getCustomPeriod(rule, date);
   }
 }
+
+export function getPreviousPayPeriod(rule: PayPeriodRule, period: DateRange): DateRange {
+  return getPayPeriod(rule, addDays(period.start, -1));
+}
+
+export function getNextPayPeriod(rule: PayPeriodRule, period: DateRange): DateRange {
+  return getPayPeriod(rule, addDays(period.end, 1));
+}

@@ -1,10 +1,4 @@
-import {
-  deleteEntryRow,
-  findEntry,
-  findRunningEntry,
-  listFinishedEntriesBetween,
-  upsertEntry,
-} from '@/db/entries';
+import { deleteEntryRow, findEntry, listEntriesBetween, upsertEntry } from '@/db/entries';
 import { findSite } from '@/db/sites';
 import { isLocked, type TimeEntry } from '@/domain/entry';
 import { type EntryViolation, findEntryViolation } from '@/domain/entryValidation';
@@ -48,10 +42,7 @@ function assertUnlocked({ db }: AppContext, entryId: string): void {
 
 /** Returns the first rule that storing `entry` would break, given the stored entries. */
 export function validateEntry({ db, clock }: AppContext, entry: TimeEntry): EntryViolation | null {
-  const otherEntries = listFinishedEntriesBetween(db, entry.start, entry.end);
-  const runningEntry = findRunningEntry(db);
-  if (runningEntry) otherEntries.push(runningEntry);
-  return findEntryViolation(entry, otherEntries, clock.now());
+  return findEntryViolation(entry, listEntriesBetween(db, entry.start, entry.end), clock.now());
 }
 
 /**

@@ -1,1 +1,56 @@
-export const period = {};
+export const period = {
+  types: {
+    weekly: 'Weekly',
+    biweekly: 'Biweekly',
+    semimonthly: 'Semimonthly',
+    monthly: 'Monthly',
+    custom: 'Custom',
+  },
+  sheet: {
+    redefine: 'Change pay period',
+    previous: 'Previous period',
+    next: 'Next period',
+    backToCurrent: 'Back to current period',
+    total: 'Total',
+    bySite: 'Hours per site',
+    export: 'Export',
+    exportLocked: 'Export, a Pro feature',
+    runningLeftOut: "Your running shift isn't counted yet",
+    unconfirmedLeftOut: {
+      one: "1 unconfirmed entry isn't counted",
+      other: "%{count} unconfirmed entries aren't counted",
+    },
+    emptyHint: 'No hours in this period. Tap a day to add some.',
+  },
+  visits: {
+    count: { one: '1 unrecorded visit', other: '%{count} unrecorded visits' },
+    title: 'Unrecorded visits',
+    explanation:
+      "You were at these jobsites without clocking in. They don't count until you add them.",
+    add: 'Add visit: %{visit}',
+    dismiss: 'Dismiss visit: %{visit}',
+  },
+  settings: {
+    title: 'Pay period',
+    type: 'How often are you paid?',
+    typeHints: {
+      weekly: 'Every 7 days',
+      biweekly: 'Every 14 days',
+      semimonthly: 'Twice a month',
+      monthly: 'Once a month',
+      custom: 'Your own dates',
+    },
+    chooseAnchor: 'Tap the first day of any pay period',
+    chooseStart: 'Tap the first and last day of a period',
+    chooseEnd: 'Now tap the last day',
+    tooLong: 'A custom period can be up to %{max} days. This one is %{dayCount}.',
+    semimonthlyHint:
+      'Periods run from the 1st to the 15th, and from the 16th to the end of the month.',
+    preview: 'Your pay periods',
+    previous: 'Previous',
+    current: 'Current',
+    next: 'Next',
+    save: 'Save pay period',
+    saved: 'Pay period saved',
+  },
+};

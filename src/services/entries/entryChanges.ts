@@ -1,0 +1,79 @@
+import type { Database } from '@/db/database';
+import { findEntry } from '@/db/entries';
+import { findSite } from '@/db/sites';
+import { isFinished, type TimeEntry } from '@/domain/entry';
+import {
+  applyEntryDraft,
+  type DraftStatus,
+  type EntryDraft,
+  mergeDrafts,
+  toEntryDraft,
+} from '@/domain/entryDraft';
+
+import { commitChange } from '../commitChange';
+import type { AppContext } from '../context';
+import { removeEntry, writeEntry } from '../entryWrites';
+
+export interface SaveEntryInput {
+  id: string;
+  /** The values that editing began with. Only the fields of `draft` that differ are written. */
+  baseDraft: EntryDraft;
+  draft: EntryDraft;
+  /** Ignored for a running entry. */
+  status: DraftStatus;
+}
+
+/** An entry's stored rate belongs to its site, unless both sites use the default rate. */
+function getRetainedRate(
+  db: Database,
+  storedEntry: TimeEntry,
+  siteId: string | null,
+): number | null {
+  const isRetained =
+    siteId === storedEntry.siteId ||
+    [siteId, storedEntry.siteId].every((id) => (findSite(db, id)?.rateCents ?? null) === null);
+  return isRetained ? storedEntry.rateCents : null;
+}
+
+/**
+ * Stores a draft as the entry `id`, creating the entry if it does not exist. Changes made elsewhere
+ * since `baseDraft`, such as a clock-out from a notification, are kept.
+ *
+ * @throws InvalidEntryError or LockedEntryError
+ */
+export function saveEntry(context: AppContext, input: SaveEntryInput): TimeEntry {
+  return commitChange(context, (db) => {
+    const storedEntry = findEntry(db, input.id);
+    const draft = storedEntry
+      ? mergeDrafts(input.baseDraft, input.draft, toEntryDraft(storedEntry))
+      : input.draft;
+    const entry = applyEntryDraft(input.id, storedEntry, draft);
+    return writeEntry(context, {
+      ...entry,
+      status: isFinished(entry) ? input.status : 'running',
+      rateCents: storedEntry && getRetainedRate(db, storedEntry, draft.siteId),
+    });
+  });
+}
+
+/**
+ * Deletes an entry and returns it for `restoreEntry`, or null if it was already deleted.
+ *
+ * @throws LockedEntryError
+ */
+export function deleteEntry(context: AppContext, id: string): TimeEntry | null {
+  return commitChange(context, (db) => {
+    const entry = findEntry(db, id);
+    removeEntry(context, id);
+    return entry;
+  });
+}
+
+/**
+ * Undoes `deleteEntry`.
+ *
+ * @throws InvalidEntryError when another entry has taken its time since.
+ */
+export function restoreEntry(context: AppContext, entry: TimeEntry): TimeEntry {
+  return commitChange(context, () => writeEntry(context, entry));
+}
