@@ -12,7 +12,7 @@ import { type EntryFix, FIX_SEARCH_MS, suggestEntryFix } from '@/domain/entryFix
 import { suggestEntryInterval } from '@/domain/entryGaps';
 import type { TimeContext } from '@/domain/entryTimeEdits';
 import type { EntryViolation } from '@/domain/entryValidation';
-import type { Site, WithSite } from '@/domain/site';
+import type { WithSite } from '@/domain/site';
 
 import type { AppContext } from '../context';
 import { validateEntry } from '../entryWrites';
