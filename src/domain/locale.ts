@@ -17,6 +17,9 @@ function isLanguage(code: string): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 
-export function resolveLanguage(preference: Language | 'system', device: DeviceLocale): Language {
+export function resolveLanguage(
+  preference: Language | 'system',
+  device: Pick<DeviceLocale, 'languageCodes'>,
+): Language {
   return preference === 'system' ? (device.languageCodes.find(isLanguage) ?? 'en') : preference;
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { LocalDate, WallTime } from '@/domain/dates';
+import type { Settings } from '@/domain/settings';
 import type { Coordinates } from '@/domain/site';
 
 export interface SiteMapProps {
@@ -34,4 +35,6 @@ export interface NativeViews {
   SiteMap: ComponentType<SiteMapProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   DocumentPreview: ComponentType<DocumentPreviewProps>;
+  /** Makes what the system draws, such as the keyboard and pickers, follow the app's theme. */
+  setAppearance(appearance: Settings['appearance']): void;
 }

@@ -12,6 +12,12 @@ export const common = {
   noSite: 'No site',
   deletedSite: '%{name} (deleted site)',
   hours: '%{hours} hours',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you changed here hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   tabs: {
     today: 'Today',
     sites: 'Sites',

@@ -14,6 +14,12 @@ export const common: Messages['common'] = {
   noSite: 'Sin obra',
   deletedSite: '%{name} (obra eliminada)',
   hours: '%{hours} horas',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que cambiaste aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
   tabs: {
     today: 'Hoy',
     sites: 'Obras',

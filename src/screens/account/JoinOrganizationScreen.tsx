@@ -1,0 +1,3 @@
+export function JoinOrganizationScreen(): null {
+  return null;
+}

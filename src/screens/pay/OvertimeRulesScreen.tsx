@@ -1,0 +1,3 @@
+export function OvertimeRulesScreen(): null {
+  return null;
+}

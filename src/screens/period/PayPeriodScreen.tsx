@@ -1,0 +1,3 @@
+export function PayPeriodScreen(): null {
+  return null;
+}

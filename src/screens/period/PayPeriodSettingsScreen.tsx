@@ -1,0 +1,3 @@
+export function PayPeriodSettingsScreen(): null {
+  return null;
+}

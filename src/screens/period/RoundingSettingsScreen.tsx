@@ -1,0 +1,3 @@
+export function RoundingSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PermissionExplainerScreen(): null {
+  return null;
+}

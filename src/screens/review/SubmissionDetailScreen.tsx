@@ -1,0 +1,3 @@
+export function SubmissionDetailScreen(): null {
+  return null;
+}

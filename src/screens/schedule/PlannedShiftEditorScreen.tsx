@@ -1,0 +1,3 @@
+export function PlannedShiftEditorScreen(): null {
+  return null;
+}
