@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Stack } from '@/components';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import type { NativeViews } from '@/ports/nativeViews';
+import { AppShell } from '@/shell/AppShell';
+
+import { loadContext } from './browserApp';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeDocumentPreview } from './FakeDocumentPreview';
+import { FakeNotificationBanner } from './FakeNotificationBanner';
+import { FakePermissionDialog } from './FakePermissionDialog';
+import { FakeShareSheet } from './FakeShareSheet';
+import { FakeSiteMap } from './FakeSiteMap';
+import { FakeStatusBar } from './FakeStatusBar';
+import { FakeSystemSettings } from './FakeSystemSettings';
+
+const BROWSER_VIEWS: NativeViews = {
+  SiteMap: FakeSiteMap,
+  DateTimePicker: FakeDateTimePicker,
+  DocumentPreview: FakeDocumentPreview,
+  setAppearance(appearance) {
+    document.body.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
+};
+
+/** The app inside a simulated phone, which draws what the operating system would. */
+export default function BrowserPreview(): ReactElement {
+  return (
+    <AppShell loadContext={loadContext} views={BROWSER_VIEWS}>
+      <FakeStatusBar />
+      <Stack flex gap="none">
+        <AppNavigator />
+        <FakeNotificationBanner />
+      </Stack>
+      <FakePermissionDialog />
+      <FakeSystemSettings />
+      <FakeShareSheet />
+    </AppShell>
+  );
+}

@@ -1,0 +1,3 @@
+export function FakeSiteMap(): null {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, Suspense } from 'react';
+
+import { Sheet } from '@/components';
+import { listActiveSites } from '@/db/sites';
+import { useLocalQuery } from '@/hooks/localData';
+import { useCell } from '@dev/useCell';
+
+import { device } from '../browserApp';
+import { FakeNotificationCard } from '../FakeNotificationCard';
+import { previewControls } from '../previewControls';
+import { ClockSection } from './ClockSection';
+import { DataSection } from './DataSection';
+import { NetworkSection } from './NetworkSection';
+import { PermissionSwitches } from './PermissionSwitches';
+import { PositionSection } from './PositionSection';
+
+interface PreviewPanelProps {
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function PreviewPanel({ visible, onClose }: PreviewPanelProps): ReactElement {
+  const sites = useLocalQuery(['previewSites'], ({ db }) => listActiveSites(db));
+  const notifications = useCell(device.notifications.presented);
+  return (
+    <Sheet visible={visible} title="Dev panel" onClose={onClose}>
+      <ClockSection />
+      <PositionSection sites={sites} onMove={onClose} />
+      {visible &&
+        notifications.map((request) => (
+          <FakeNotificationCard key={request.id} request={request} onClose={onClose} />
+        ))}
+      <Suspense>
+        <DataSection onDone={onClose} />
+      </Suspense>
+      <NetworkSection sites={sites} />
+      <PermissionSwitches onChange={previewControls.setPermissions} />
+    </Sheet>
+  );
+}
