@@ -1,12 +1,39 @@
-import { listEntriesInDateRange } from '@/db/entries';
-import { getLiveTotalMinutes } from '@/domain/countedTime';
+import { findRunningEntry, listEntriesInDateRange } from '@/db/entries';
+import { findSite } from '@/db/sites';
+import { selectCountedEntries } from '@/domain/countedTime';
+import { addDays, resolveWallTime, toLocalDate } from '@/domain/dates';
 import type { ShiftSnapshot } from '@/ports/shiftSurfaces';
 
 import type { AppContext } from '../context';
-import { getToday } from '../time';
+import { getLocalization } from '../localization';
+import { toZonedTime } from '../time';
+import { createSurfaceContent, type SurfaceData } from './surfaceContent';
 
-export function getShiftSnapshot({ db, clock, settings }: AppContext): ShiftSnapshot {
-  const today = getToday(clock);
-  const entries = listEntriesInDateRange(db, { start: today, end: today });
-  return { todayMinutes: getLiveTotalMinutes(entries, settings.get(), clock.now()) };
+export function getShiftSnapshot(context: AppContext): ShiftSnapshot {
+  const { db, clock, settings } = context;
+  const localization = getLocalization(context);
+  const { t } = localization;
+  const now = toZonedTime(clock, clock.now());
+  const today = toLocalDate(now);
+  const tomorrow = addDays(today, 1);
+  const midnight = resolveWallTime({ date: tomorrow, minuteOfDay: 0 }, clock.getUtcOffsetMinutes);
+
+  // Tomorrow can already have entries after travel to the west.
+  const entries = listEntriesInDateRange(db, { start: today, end: tomorrow });
+  const runningEntry = findRunningEntry(db);
+  const data: SurfaceData = {
+    countedEntries: selectCountedEntries(entries, settings.get()),
+    runningEntry: runningEntry && { ...runningEntry, site: findSite(db, runningEntry.siteId) },
+  };
+
+  return {
+    current: createSurfaceContent(data, now, localization),
+    afterMidnight: createSurfaceContent(data, midnight, localization),
+    labels: {
+      clockIn: t('surfaces.clockIn'),
+      clockOut: t('surfaces.clockOut'),
+      channelName: t('surfaces.channelName'),
+      timerExpired: t('surfaces.timerExpired'),
+    },
+  };
 }

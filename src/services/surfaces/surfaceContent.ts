@@ -1,0 +1,104 @@
+import { type CountedEntry, sumMinutes } from '@/domain/countedTime';
+import {
+  type LocalDate,
+  MINUTE_MS,
+  type Timestamp,
+  toLocalDate,
+  type ZonedTime,
+} from '@/domain/dates';
+import { formatDecimalHours, formatDuration } from '@/domain/duration';
+import { type Break, getStartTime, getWorkedMs, type TimeEntry } from '@/domain/entry';
+import type { WithSite } from '@/domain/site';
+import type { Localization } from '@/locales/localization';
+import { getSiteName } from '@/locales/siteName';
+import type { SurfaceContent, SurfaceDuration } from '@/ports/shiftSurfaces';
+
+export interface SurfaceData {
+  countedEntries: CountedEntry[];
+  runningEntry: WithSite<TimeEntry> | null;
+}
+
+function findOpenBreak(entry: TimeEntry): Break | undefined {
+  return entry.breaks.find((item) => item.end === null);
+}
+
+/** Returns `countedMinutes` plus the time worked in `runningEntry` until `at`. */
+function createDuration(
+  label: string,
+  countedMinutes: number,
+  runningEntry: TimeEntry | null,
+  at: Timestamp,
+): SurfaceDuration {
+  const totalMs = countedMinutes * MINUTE_MS + (runningEntry ? getWorkedMs(runningEntry, at) : 0);
+  const isGrowing = runningEntry !== null && !findOpenBreak(runningEntry)?.unpaid;
+  return {
+    label,
+    text: formatDuration(Math.floor(totalMs / MINUTE_MS)),
+    timerStart: isGrowing ? at - totalMs : null,
+  };
+}
+
+/** `7:02 AM`, or `Mon 10:00 PM` when `time` is not on `today`. */
+function formatRecentTime(time: ZonedTime, today: LocalDate, localization: Localization): string {
+  const date = toLocalDate(time);
+  const timeText = localization.formatTime(time);
+  return date === today ? timeText : `${localization.formatDate(date, 'weekday')} ${timeText}`;
+}
+
+function formatShiftDetail(entry: TimeEntry, time: ZonedTime, localization: Localization): string {
+  const openBreak = findOpenBreak(entry);
+  const start = openBreak ? { ...time, at: openBreak.start } : getStartTime(entry);
+  return localization.t(openBreak ? 'surfaces.breakSince' : 'surfaces.started', {
+    time: formatRecentTime(start, toLocalDate(time), localization),
+  });
+}
+
+/** Describes `data` as it stands at `time`, provided that nothing is recorded until then. */
+export function createSurfaceContent(
+  { countedEntries, runningEntry }: SurfaceData,
+  time: ZonedTime,
+  localization: Localization,
+): SurfaceContent {
+  const { t } = localization;
+  const today = toLocalDate(time);
+  const countedMinutes = sumMinutes(countedEntries.filter((entry) => entry.date === today));
+  const runningEntryOfToday = runningEntry?.date === today ? runningEntry : null;
+  const todayTotal = createDuration(
+    t('surfaces.today'),
+    countedMinutes,
+    runningEntryOfToday,
+    time.at,
+  );
+  const dayContent = {
+    validFrom: time.at,
+    todayTotal,
+    dateText: localization.formatDate(today, 'short'),
+    asOfText: t('surfaces.asOf', { time: localization.formatTime(time) }),
+  };
+
+  if (runningEntry === null) {
+    return {
+      ...dayContent,
+      shift: null,
+      primaryDuration: todayTotal,
+      statusText: t('surfaces.offTheClock'),
+      detailText: t('common.hours', { hours: formatDecimalHours(countedMinutes) }),
+    };
+  }
+
+  const isOnBreak = findOpenBreak(runningEntry) !== undefined;
+  const duration = createDuration(t('surfaces.thisShift'), 0, runningEntry, time.at);
+  return {
+    ...dayContent,
+    shift: {
+      entryId: runningEntry.id,
+      siteName: getSiteName(runningEntry.site, t),
+      siteColor: runningEntry.site?.color ?? null,
+      isOnBreak,
+      duration,
+    },
+    primaryDuration: runningEntryOfToday ? todayTotal : duration,
+    statusText: t(isOnBreak ? 'surfaces.onBreak' : 'surfaces.onTheClock'),
+    detailText: formatShiftDetail(runningEntry, time, localization),
+  };
+}
