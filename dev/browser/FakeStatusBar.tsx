@@ -27,7 +27,11 @@ export function FakeStatusBar(): ReactElement {
           {formatTime(toZonedTime(device.clock, now))}
         </Text>
       </Row>
-      <Touchable role="button" aria-label="Open dev panel" onPress={() => setIsPanelOpen(true)}>
+      <Touchable
+        style={styles.handle}
+        aria-label="Open dev panel"
+        onPress={() => setIsPanelOpen(true)}
+      >
         <Badge label="Dev" icon="construct" tone="neutral" />
       </Touchable>
       <Row flex gap="xs" justify="flex-end">
@@ -42,4 +46,5 @@ export function FakeStatusBar(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { height: 36, paddingHorizontal: spacing.xl },
+  handle: { minHeight: 36, justifyContent: 'center' },
 });

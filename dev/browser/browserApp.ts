@@ -1,8 +1,10 @@
 import type { Timestamp } from '@/domain/dates';
 import { createDeviceEventHandlers } from '@/services/device/deviceEventHandlers';
 import { createContextLoader } from '@/services/startup';
+import { createPreviewCrewDependencies } from '@dev/crew/previewCrew';
 import { createFakeDevice, type FakeDevice } from '@dev/fakes/device';
 import { createStoredCell } from '@dev/fakes/stateCell';
+import { getDevServerUrl } from '@dev/serverAddress';
 
 import { openBrowserDisk } from './browserDisk';
 import { browserFilePicker } from './browserFilePicker';
@@ -17,10 +19,14 @@ export const clockPausedAt = createStoredCell<Timestamp | null>(
   null,
 );
 
+/** End-to-end tests set it to a server of their own. */
+const serverUrl = createStoredCell(localStorage, 'serverUrl', getDevServerUrl('127.0.0.1'));
+
 export const loadContext = createContextLoader(async () => {
   const { db, storage } = await pendingDisk;
   return {
     ...device,
+    ...createPreviewCrewDependencies(serverUrl.get(), device),
     db,
     storage,
     filePicker: browserFilePicker,

@@ -7,7 +7,7 @@ import type { DateRange, LocalDate } from '@/domain/dates';
 export type TabParamList = {
   Today: undefined;
   Sites: undefined;
-  Entries: { range?: DateRange; siteId?: string } | undefined;
+  Entries: { range?: DateRange; siteId?: string | null } | undefined;
   /** Shows the period that contains `date`; by default the current period. */
   PayPeriod: { date?: LocalDate } | undefined;
   Settings: undefined;
@@ -20,7 +20,7 @@ export type StackParamList = {
   PermissionExplainer: undefined;
   Permissions: undefined;
   /** Edits `entryId`, or creates an entry on `date`. */
-  EntryEditor: { entryId?: string; date?: LocalDate; siteId?: string } | undefined;
+  EntryEditor: { entryId?: string; date?: LocalDate; siteId?: string | null } | undefined;
   RoundingSettings: undefined;
   PayPeriodSettings: undefined;
   Backup: undefined;
