@@ -63,6 +63,10 @@ export function isDateInRange(date: LocalDate, range: DateRange): boolean {
   return range.start <= date && date <= range.end;
 }
 
+export function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}
+
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date: LocalDate): number {
   return parseLocalDate(date).getDay();

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListRow, Stack, Text } from '@/components';
+import { getRoundedMinutes } from '@/domain/countedTime';
+import { MINUTE_MS, SECOND_MS, toLocalDate } from '@/domain/dates';
+import { formatDuration } from '@/domain/duration';
+import {
+  getEndTime,
+  getUnpaidBreakMinutes,
+  getWorkedMs,
+  isFinished,
+  type TimeEntry,
+} from '@/domain/entry';
+import type { WithSite } from '@/domain/site';
+import { useSettings } from '@/hooks/settings';
+import { useNow } from '@/hooks/time';
+import { formatEntryTimes } from '@/locales/entryText';
+import type { Localization } from '@/locales/localization';
+import { useLocalization } from '@/locales/LocalizationContext';
+import { getSiteName } from '@/locales/siteName';
+import { useTheme } from '@/theme';
+
+import { EntryStatusBadge } from './EntryStatusBadge';
+
+function describeTimes(entry: TimeEntry, localization: Localization): string {
+  const { t, formatMinutes } = localization;
+  const times = formatEntryTimes(entry, localization);
+  if (!isFinished(entry)) return times;
+  const endsNextDay = toLocalDate(getEndTime(entry)) > entry.date;
+  const timesText = endsNextDay ? t('entries.row.nextDay', { times }) : times;
+  const breakMinutes = getUnpaidBreakMinutes(entry);
+  if (breakMinutes === 0) return timesText;
+  const breakText = t('entries.row.break', { duration: formatMinutes(breakMinutes) });
+  // No-break spaces make the whole phrase wrap to the next line.
+  return `${timesText} · ${breakText.replaceAll(' ', '\u00A0')}`;
+}
+
+/** A component of its own, so that only a running entry's row subscribes to the clock. */
+function RunningDuration({ entry }: { entry: TimeEntry }): string {
+  const now = useNow(SECOND_MS);
+  return formatDuration(Math.floor(getWorkedMs(entry, now) / MINUTE_MS));
+}
+
+/** A list row that shows an entry's rounded duration and opens the Entry Editor. */
+export function EntryRow({ entry }: { entry: WithSite<TimeEntry> }): ReactElement {
+  const localization = useLocalization();
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      title={getSiteName(entry.site, localization.t)}
+      subtitle={describeTimes(entry, localization)}
+      stripeColor={entry.site?.color ?? colors.neutral}
+      chevron={false}
+      onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <Text
+            tabular
+            variant="headline"
+            tone={entry.status === 'unconfirmed' ? 'secondary' : 'default'}
+          >
+            {isFinished(entry) ? (
+              formatDuration(getRoundedMinutes(entry, settings))
+            ) : (
+              <RunningDuration entry={entry} />
+            )}
+          </Text>
+          {entry.status !== 'confirmed' && <EntryStatusBadge status={entry.status} />}
+        </Stack>
+      }
+    />
+  );
+}
