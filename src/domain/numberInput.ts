@@ -1,4 +1,5 @@
 import { getMinorUnitDigits, toMajorUnits } from './currency';
+import { formatDuration } from './duration';
 import { MAX_RATE_CENTS } from './settings';
 
 /** Why typed text is not a valid number. The other fields are the parameters of its message. */
@@ -27,6 +28,7 @@ const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const CURRENCY_SYMBOL_PATTERN = /^[a-z]{0,3}[$£¥\u20a0-\u20bf]|[$£¥\u20a0-\u20bf]$/i;
 const PER_HOUR_PATTERN = /(?:\/|\b(?:per|an|por|la)\s)\s*(?:h|hr|hour|hora)\.?$/i;
+const HOURS_PATTERN = /\s*(?:h|hrs?|hours?|horas?)$/i;
 
 function toSuccess(value: number): ParsedNumber {
   return { value, error: null };
@@ -73,17 +75,21 @@ function removeGrouping(numberText: string): string {
   return integer === undefined ? numberText : `${integer.replace(/\D/g, '')}.${fraction}`;
 }
 
+function toAmbiguityError(numberText: string): NumberInputError {
+  const separator = numberText.replace(/\d/g, '');
+  const asInteger = numberText.replace(separator, '');
+  const asDecimal = (Math.round(Number(asInteger) / 10) / 100).toFixed(2).replace('.', separator);
+  return { code: 'ambiguous', asInteger, asDecimal };
+}
+
 /** Parses a positive amount, such as ` $1,250.50 ` or `32,50`, to minor units of `currency`. */
 export function parseMoney(text: string, currency: string): ParsedNumber {
   const maxDecimals = getMinorUnitDigits(currency);
   const numberText = removeMoneyUnits(text, currency);
-  // A currency without decimals, or with three, has only one reading of `1,250`.
-  const hasTwoReadings = maxDecimals > 0 && AMBIGUOUS_PATTERN.test(numberText);
-  if (hasTwoReadings && maxDecimals < 3) {
-    const asInteger = numberText.replace(/\D/, '');
-    return toFailure({ code: 'ambiguous', asInteger, asDecimal: numberText.slice(0, -1) });
-  }
-  const decimalText = hasTwoReadings ? numberText : removeGrouping(numberText);
+  // A currency without decimals, or with three, has only one interpretation of `1,250`.
+  const mayHaveThreeDecimals = maxDecimals > 0 && AMBIGUOUS_PATTERN.test(numberText);
+  if (mayHaveThreeDecimals && maxDecimals < 3) return toFailure(toAmbiguityError(numberText));
+  const decimalText = mayHaveThreeDecimals ? numberText : removeGrouping(numberText);
   const { value, error } = parseDecimal(decimalText, {
     min: -Infinity,
     max: Infinity,
@@ -99,4 +105,22 @@ export function parseMoney(text: string, currency: string): ParsedNumber {
 /** Returns the text for a money field, which `parseMoney` reads back. Null is an empty field. */
 export function formatMoneyInput(cents: number | null, currency: string): string {
   return cents === null ? '' : toMajorUnits(cents, currency).toFixed(getMinorUnitDigits(currency));
+}
+
+/** Parses hours typed as `7.5`, `7,5 h` or `7:30`. */
+export function parseHours(text: string, { min, max }: DecimalFormat): ParsedNumber {
+  const [, hours, minutes] = /^(\d+):([0-5]\d)$/.exec(text.trim().replace(HOURS_PATTERN, '')) ?? [];
+  if (hours === undefined)
+    return parseDecimal(text, { min, max, maxDecimals: 2, unit: HOURS_PATTERN });
+  const value = (Number(hours) * 60 + Number(minutes)) / 60;
+  return value < min || value > max
+    ? toFailure({ code: 'outOfRange', min, max })
+    : toSuccess(value);
+}
+
+/** Returns the text for an hours field: a decimal where two places are exact, or else `h:mm`. */
+export function formatHoursInput(hours: number): string {
+  return Number(hours.toFixed(2)) === hours
+    ? String(hours)
+    : formatDuration(Math.round(hours * 60));
 }
