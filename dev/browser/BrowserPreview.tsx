@@ -4,6 +4,7 @@ import { Stack } from '@/components';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { NativeViews } from '@/ports/nativeViews';
 import { AppShell } from '@/shell/AppShell';
+import { createStoredCell } from '@dev/fakes/stateCell';
 
 import { loadContext } from './browserApp';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
@@ -15,8 +16,11 @@ import { FakeSiteMap } from './FakeSiteMap';
 import { FakeStatusBar } from './FakeStatusBar';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
+/** False simulates an Android build without a maps key. */
+const hasMap = createStoredCell(localStorage, 'hasMap', true);
+
 const BROWSER_VIEWS: NativeViews = {
-  SiteMap: FakeSiteMap,
+  SiteMap: hasMap.get() ? FakeSiteMap : null,
   DateTimePicker: FakeDateTimePicker,
   DocumentPreview: FakeDocumentPreview,
   setAppearance(appearance) {

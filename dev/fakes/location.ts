@@ -8,6 +8,7 @@ export const INITIAL_POSITION: Coordinates = { lat: 45.5231, lng: -122.6765 };
 
 export interface FakeLocation extends Location {
   position: StateCell<Coordinates>;
+  hasSignal: StateCell<boolean>;
 }
 
 export function createFakeLocation(
@@ -15,16 +16,18 @@ export function createFakeLocation(
   permissions: FakePermissions,
 ): FakeLocation {
   const position = createStoredCell(storage, 'position', INITIAL_POSITION);
+  const hasSignal = createStoredCell(storage, 'hasSignal', true);
 
   function isAvailable(): boolean {
     const { isLocationServiceOn, foregroundLocation } = permissions.status.get();
-    return isLocationServiceOn && foregroundLocation === 'granted';
+    return hasSignal.get() && isLocationServiceOn && foregroundLocation === 'granted';
   }
 
   return {
     position,
+    hasSignal,
     async getCurrentPosition() {
-      if (!isAvailable()) throw new Error('Location is switched off or not permitted');
+      if (!isAvailable()) throw new Error('Location is off, not permitted or has no signal');
       return position.get();
     },
     getRecentPosition: async () => (isAvailable() ? position.get() : null),
