@@ -70,6 +70,8 @@ export function Button({
         styles.button,
         { minHeight, borderRadius },
         variant !== 'plain' && { backgroundColor: disabled ? colors.border : tint },
+        variant === 'tinted' &&
+          tone === 'neutral' && { borderWidth: 1, borderColor: colors.border },
         hasGradient && { boxShadow: getFilledShadow(tone) },
         style,
       ]}

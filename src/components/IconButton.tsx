@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { opacity, sizes } from '@/theme';
+import { opacity, radius, sizes } from '@/theme';
 
 import { IconTile, type IconTileProps } from './IconTile';
 import { Touchable } from './Touchable';
@@ -32,6 +32,6 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center' },
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.button },
   disabled: { opacity: opacity.disabled },
 });

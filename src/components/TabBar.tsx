@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // Android's BlurView is only translucent by default, so the bar is opaque there.
-const SURFACE_OPACITY = Platform.OS === 'android' ? 1 : 0.8;
+const SURFACE_OPACITY = Platform.OS === 'android' ? 1 : 0.88;
 
 export interface TabBarItem<Key extends string = string> {
   key: Key;

@@ -11,6 +11,8 @@ export type FontWeight = keyof typeof fontFamilies;
 
 export const typography = {
   timer: { fontFamily: fontFamilies.light, fontSize: 68, lineHeight: 78, letterSpacing: -2.5 },
+  /** Nested in a timer, whose line height it repeats. */
+  timerSeconds: { fontFamily: fontFamilies.light, fontSize: 34, lineHeight: 78, letterSpacing: -1 },
   title: { fontFamily: fontFamilies.bold, fontSize: 30, lineHeight: 37, letterSpacing: -0.8 },
   figure: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 21, lineHeight: 27, letterSpacing: -0.5 },
@@ -32,6 +34,7 @@ export type TextVariant = keyof typeof typography;
 /** Limits on the system text size. Display sizes are already large and must fit one line. */
 export const maxFontScales: Record<TextVariant, number> = {
   timer: 1.1,
+  timerSeconds: 1.1,
   title: 1.4,
   figure: 1.4,
   heading: 1.7,

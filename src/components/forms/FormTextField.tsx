@@ -31,8 +31,8 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
     fieldState,
   } = useController({ control, name });
   const inputRef = useRef<TextInput>(null);
-  useImperativeHandle(formRef, () => inputRef.current);
-  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+  useImperativeHandle(formRef, () => inputRef.current, []);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   const message = fieldState.error?.message;
 
   return (

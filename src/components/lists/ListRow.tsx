@@ -39,7 +39,7 @@ export function ListRow({
     <>
       {trailing}
       {value ? (
-        <Text variant="caption" tone="secondary" align="right">
+        <Text variant="caption" tone="secondary">
           {value}
         </Text>
       ) : null}

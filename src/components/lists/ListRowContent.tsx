@@ -10,8 +10,8 @@ import { Text, type TextTone } from '../Text';
 
 /** When the title would get less than this width, the detail wraps to a line of its own. */
 const MIN_TITLE_WIDTH = 104;
-/** A short title needs less than `MIN_TITLE_WIDTH`: at most this much for each character. */
-const MAX_CHARACTER_WIDTH = 11;
+/** A title of up to this length is narrower than `MIN_TITLE_WIDTH` and takes only its own width. */
+const SHORT_TITLE_LENGTH = 12;
 
 export interface RowLabelProps {
   title: string;
@@ -47,14 +47,14 @@ export function ListRowContent({
 }: ListRowContentProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const textLength = Math.max(title.length, subtitle?.length ?? 0);
-  const flexBasis = Math.min(MIN_TITLE_WIDTH, textLength * MAX_CHARACTER_WIDTH) * fontScale;
+  const flexBasis = textLength <= SHORT_TITLE_LENGTH ? 'auto' : MIN_TITLE_WIDTH * fontScale;
 
   return (
     <Row gap="md" style={styles.row}>
       {stripeColor ? <View style={[styles.stripe, { backgroundColor: stripeColor }]} /> : null}
       {leading}
       {icon && <IconTile icon={icon} tone={tone} color={iconColor} />}
-      <Row flex wrap gap="none" justify="flex-end" style={styles.body}>
+      <Row flex wrap gap="none" style={styles.body}>
         <View style={[styles.labels, { flexBasis }]}>
           <Text weight={subtitle ? 'semibold' : 'medium'} tone={titleTone}>
             {title}
@@ -66,7 +66,7 @@ export function ListRowContent({
           ) : null}
         </View>
         {detail ? (
-          <Row wrap justify="flex-end" style={styles.detail}>
+          <Row wrap style={styles.detail}>
             {detail}
           </Row>
         ) : null}

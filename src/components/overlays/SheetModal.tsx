@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { type AccessibilityRole, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { type SheetContentProps, SheetPanel } from './SheetPanel';
@@ -23,6 +23,8 @@ export function SheetModal({ visible, onClosed, ...contentProps }: SheetProps): 
       statusBarTranslucent
       navigationBarTranslucent
       animationType="none"
+      // react-native-web clears `role` on a Modal beneath another, leaving `aria-modal` invalid.
+      accessibilityRole={'dialog' as AccessibilityRole}
       aria-label={contentProps.title}
       visible={isPresented}
       onRequestClose={() => contentProps.onClose()}

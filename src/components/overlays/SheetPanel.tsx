@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -72,7 +72,12 @@ export function SheetPanel({
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.container} />
+        {/* Not a Pressable, which would take the initial focus. The close button is accessible. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={styles.container}
+        />
       </Animated.View>
       <KeyboardSafeView style={styles.keyboardView}>
         <Animated.View

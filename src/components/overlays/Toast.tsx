@@ -63,6 +63,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: spacing.xs,
     paddingLeft: spacing.lg,
+    borderWidth: 1,
+    borderColor: darkColors.fieldBorder,
     borderRadius: radius.button,
     backgroundColor: darkColors.fill,
   },
