@@ -5,7 +5,7 @@ import type {
   ReviewQueuePage,
   ReviewSubmission,
 } from '@/domain/crew/review';
-import type { LookupStatus, Page, Submission, SubmissionBody } from '@/domain/crew/submission';
+import type { LookupResult, Page, Submission, SubmissionBody } from '@/domain/crew/submission';
 import type { DateRange } from '@/domain/dates';
 import type { Language } from '@/domain/locale';
 
@@ -39,7 +39,7 @@ export interface ApiClient {
   createSubmission(body: SubmissionBody): Promise<Submission>;
   listSubmissions(cursor: string | null): Promise<Page<Submission>>;
   /** Takes at most `MAX_LOOKUP_IDS` ids. */
-  lookUpSubmissions(ids: string[]): Promise<{ items: { id: string; status: LookupStatus }[] }>;
+  lookUpSubmissions(ids: string[]): Promise<{ items: LookupResult[] }>;
   /** Also succeeds for an id that has not arrived yet, which the server then refuses. */
   withdrawSubmission(id: string): Promise<void>;
 

@@ -32,6 +32,7 @@ CREATE INDEX `entries_start` ON `entries` (`start_at`);--> statement-breakpoint
 CREATE INDEX `entries_date` ON `entries` (`date`,`start_at`);--> statement-breakpoint
 CREATE INDEX `entries_site_date` ON `entries` (`site_id`,`date`,`start_at`);--> statement-breakpoint
 CREATE INDEX `entries_submission` ON `entries` (`submission_id`);--> statement-breakpoint
+CREATE INDEX `entries_status` ON `entries` (`status`);--> statement-breakpoint
 CREATE TABLE `sites` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -45,4 +46,10 @@ CREATE TABLE `sites` (
 	`rate_cents` integer,
 	`deleted_at` integer,
 	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `submission_owners` (
+	`submission_id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`email` text NOT NULL
 );

@@ -31,6 +31,7 @@ export const entries = sqliteTable(
     index('entries_date').on(table.date, table.start),
     index('entries_site_date').on(table.siteId, table.date, table.start),
     index('entries_submission').on(table.submissionId),
+    index('entries_status').on(table.status),
     check('entries_running_has_no_end', sql`(status = 'running') = (end_at is null)`),
   ],
 );

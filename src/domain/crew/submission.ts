@@ -31,8 +31,11 @@ export const submissionSchema = submissionBodySchema.extend({
 
 export type Submission = z.infer<typeof submissionSchema>;
 
-/** `unknown` means that the id was never received, or that it belongs to another account. */
-export type LookupStatus = Submission['status'] | 'withdrawn' | 'removed' | 'unknown';
+export interface LookupResult {
+  id: string;
+  /** `unknown` means that the id was never received, or that it belongs to another account. */
+  status: Submission['status'] | 'withdrawn' | 'removed' | 'unknown';
+}
 
 export interface Page<Item> {
   items: Item[];

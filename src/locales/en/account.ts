@@ -1,1 +1,97 @@
-export const account = {};
+export const account = {
+  title: 'Account',
+  sectionTitle: 'Crew',
+  signedOut: 'Not signed in',
+  unavailable: {
+    label: 'Unavailable',
+    title: "Crew features aren't available",
+    message:
+      "This version of the app isn't connected to a crew server. Tracking your own hours works as usual.",
+  },
+  signIn: {
+    action: 'Sign in',
+    title: 'Sign in to join your crew',
+    message: "We'll email you a 6-digit code. There's no password to remember.",
+    expiredTitle: 'You were signed out',
+    expiredMessage: 'Sign in again to send hours and see decisions.',
+    email: 'Email',
+    sendCode: 'Email me a code',
+    footnote: 'You only need an account to send hours to an employer.',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a code to %{email}. It works for 10 minutes.',
+    label: '6-digit code',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in %{seconds} s',
+    resent: 'New code sent',
+    changeEmail: 'Use another email',
+  },
+  name: {
+    title: "What's your name?",
+    message: 'Your employer sees it beside your hours.',
+    label: 'Your name',
+    continue: 'Continue',
+    change: 'Change name',
+    saved: 'Name saved',
+  },
+  join: {
+    title: 'Join organization',
+    heading: 'Enter your crew code',
+    message: 'Ask your employer for the 8-character code.',
+    label: 'Crew code',
+    action: 'Join',
+    footnote:
+      'Your employer sees your name, your email and the daily totals you submit. Never your jobsites or location.',
+    promptTitle: 'Join your crew',
+    promptMessage: "Enter your employer's code to send them your hours.",
+    promptAction: 'Enter crew code',
+    joinedTitle: 'You joined %{orgName}',
+    joinedMessage: 'When a pay period is done, open it and tap Submit.',
+  },
+  organization: {
+    title: 'Organization',
+    logo: '%{orgName} logo',
+    privacy: 'Sees only your daily totals',
+    member: 'Crew member',
+    reviewer: 'Reviewer',
+    inactiveTitle: "The employer plan isn't active",
+    inactiveMessage: "Hours can't be submitted or reviewed until it's renewed.",
+  },
+  leave: {
+    action: 'Leave organization',
+    title: 'Leave %{orgName}?',
+    message:
+      "Hours that haven't been reviewed are taken back and unlocked. They keep the hours they already reviewed. You'll need a crew code to join again.",
+    confirm: 'Leave',
+    done: 'You left %{orgName}',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your entries stay on this phone. Submitted ones stay locked.',
+    unsentMessage: {
+      one: "1 submission hasn't been sent. It will wait on this phone until you sign in again.",
+      other:
+        "%{count} submissions haven't been sent. They will wait on this phone until you sign in again.",
+    },
+    done: 'Signed out',
+  },
+  delete: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'This permanently deletes %{email} and everything you submitted, including approved hours your employer may not have paid yet. Your entries stay on this phone and are unlocked.',
+    done: 'Account deleted',
+  },
+  errors: {
+    email: 'Enter an email like name@example.com.',
+    signInCode: 'Enter the 6 digits from the email.',
+    nameRequired: 'Enter your name.',
+    nameTooLong: 'Use 60 characters or fewer.',
+    joinCode: 'A crew code has 8 letters and numbers.',
+    timeout: 'The server took too long to answer. Try again.',
+    unreachable: "Can't reach the server. Check your connection and try again.",
+    unauthenticated: 'Sign in again to continue.',
+  },
+};

@@ -1,1 +1,99 @@
-export const review = {};
+export const review = {
+  title: 'Review queue',
+  toReview: 'To review',
+  hours: 'Hours',
+  memberCount: {
+    one: '1 crew member',
+    other: '%{count} crew members',
+  },
+  pendingCount: {
+    one: '1 waiting',
+    other: '%{count} waiting',
+  },
+  showMore: 'Show more',
+  tabs: {
+    label: 'Submissions to show',
+    pending: 'Pending',
+    reviewed: 'Reviewed',
+  },
+  empty: {
+    pending: {
+      title: "You're all caught up",
+      message: 'New submissions show up here as your crew sends them.',
+    },
+    reviewed: {
+      title: 'Nothing reviewed yet',
+      message: 'Submissions you approve or reject are kept here.',
+    },
+  },
+  forbidden: {
+    title: 'Only reviewers can see this',
+    message: 'It needs a reviewer account in an organization with an active plan.',
+    action: 'Open account',
+  },
+  invite: {
+    title: 'Invite your crew',
+    code: 'Crew code',
+    share: 'Share crew code',
+    message:
+      'Join %{orgName} in Jobsite Timesheet. Open Settings, then Account, and enter this crew code: %{joinCode}',
+  },
+  logo: {
+    add: 'Add a logo',
+    change: 'Change logo',
+    hint: 'Your crew sees it in the app',
+    uploading: 'Uploading…',
+    saved: 'Logo saved',
+    remove: 'Remove logo',
+    removeTitle: 'Remove the logo?',
+    removeMessage: 'Your crew will no longer see it.',
+    removed: 'Logo removed',
+  },
+  payroll: {
+    action: 'Export approved hours',
+    hint: 'A CSV file for payroll',
+    exporting: 'Preparing the file…',
+    sheetTitle: 'Dates to export',
+    currentPeriod: 'This pay period',
+    previousPeriod: 'Last pay period',
+    noHours: 'No hours are approved for %{period}.',
+    fileName: 'approved-hours',
+    columns: {
+      name: 'Name',
+      email: 'Email',
+      start: 'From',
+      end: 'To',
+      duration: 'Total (h:mm)',
+      hours: 'Total hours',
+      minutes: 'Total minutes',
+    },
+  },
+  detail: {
+    title: 'Submission',
+    sentToday: '%{hours} hours · sent today at %{time}',
+    sentOn: '%{hours} hours · sent %{date} at %{time}',
+    additionalBody: 'Other hours in this period were already approved. These go on top of them.',
+    ownHours: 'Another reviewer has to review your own hours.',
+    approvedBy: 'Approved by %{name}',
+    rejectedBy: 'Rejected by %{name}',
+    missingTitle: 'This submission was withdrawn',
+    missingMessage: "There's nothing left to review here.",
+    backToQueue: 'Back to the queue',
+  },
+  approve: {
+    action: 'Approve',
+    done: 'Approved %{hours} hours for %{name}',
+  },
+  reject: {
+    action: 'Reject',
+    title: 'Reject these hours',
+    comment: 'What needs fixing?',
+    hint: '%{name} sees this, and can fix the hours and send them again.',
+    confirm: 'Reject and send comment',
+    done: 'Sent back to %{name}',
+  },
+  errors: {
+    commentRequired: 'Say what needs fixing.',
+    commentTooLong: 'Use 1,000 characters or fewer.',
+  },
+};

@@ -1,3 +1,99 @@
 import type { Messages } from '../en';
 
-export const account: Messages['account'] = {};
+export const account: Messages['account'] = {
+  title: 'Cuenta',
+  sectionTitle: 'Cuadrilla',
+  signedOut: 'Sin sesión',
+  unavailable: {
+    label: 'No disponible',
+    title: 'Las funciones de cuadrilla no están disponibles',
+    message:
+      'Esta versión de la app no está conectada a un servidor de cuadrillas. Puedes registrar tus horas como siempre.',
+  },
+  signIn: {
+    action: 'Iniciar sesión',
+    title: 'Inicia sesión para unirte a tu cuadrilla',
+    message: 'Te enviaremos un código de 6 dígitos por correo. No necesitas contraseña.',
+    expiredTitle: 'Se cerró tu sesión',
+    expiredMessage: 'Vuelve a iniciar sesión para enviar horas y ver las respuestas.',
+    email: 'Correo',
+    sendCode: 'Enviarme un código',
+    footnote: 'Solo necesitas una cuenta para enviar horas a un empleador.',
+  },
+  code: {
+    title: 'Revisa tu correo',
+    message: 'Enviamos un código a %{email}. Sirve por 10 minutos.',
+    label: 'Código de 6 dígitos',
+    resend: 'Enviar otro código',
+    resendIn: 'Enviar otro código en %{seconds} s',
+    resent: 'Enviamos otro código',
+    changeEmail: 'Usar otro correo',
+  },
+  name: {
+    title: '¿Cómo te llamas?',
+    message: 'Tu empleador lo ve junto a tus horas.',
+    label: 'Tu nombre',
+    continue: 'Continuar',
+    change: 'Cambiar nombre',
+    saved: 'Nombre guardado',
+  },
+  join: {
+    title: 'Unirse a una organización',
+    heading: 'Escribe tu código de cuadrilla',
+    message: 'Pídele a tu empleador el código de 8 caracteres.',
+    label: 'Código de cuadrilla',
+    action: 'Unirme',
+    footnote:
+      'Tu empleador ve tu nombre, tu correo y los totales diarios que envías. Nunca tus obras ni tu ubicación.',
+    promptTitle: 'Únete a tu cuadrilla',
+    promptMessage: 'Escribe el código de tu empleador para enviarle tus horas.',
+    promptAction: 'Escribir código',
+    joinedTitle: 'Te uniste a %{orgName}',
+    joinedMessage: 'Cuando termine un periodo de pago, ábrelo y toca Enviar.',
+  },
+  organization: {
+    title: 'Organización',
+    logo: 'Logo de %{orgName}',
+    privacy: 'Solo ve tus totales diarios',
+    member: 'Miembro de la cuadrilla',
+    reviewer: 'Revisor',
+    inactiveTitle: 'El plan del empleador no está activo',
+    inactiveMessage: 'No se pueden enviar ni revisar horas hasta que se renueve.',
+  },
+  leave: {
+    action: 'Salir de la organización',
+    title: '¿Salir de %{orgName}?',
+    message:
+      'Las horas sin revisar se retiran y se desbloquean. La organización conserva las que ya revisó. Necesitarás un código para volver a unirte.',
+    confirm: 'Salir',
+    done: 'Saliste de %{orgName}',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    message: 'Tus registros se quedan en este teléfono. Los enviados siguen bloqueados.',
+    unsentMessage: {
+      one: 'Hay 1 envío sin mandar. Esperará en este teléfono hasta que vuelvas a iniciar sesión.',
+      other:
+        'Hay %{count} envíos sin mandar. Esperarán en este teléfono hasta que vuelvas a iniciar sesión.',
+    },
+    done: 'Sesión cerrada',
+  },
+  delete: {
+    action: 'Eliminar cuenta',
+    title: '¿Eliminar tu cuenta?',
+    message:
+      'Se eliminan para siempre %{email} y todos tus envíos, incluso las horas aprobadas que quizá aún no te pagan. Tus registros se quedan en este teléfono y se desbloquean.',
+    done: 'Cuenta eliminada',
+  },
+  errors: {
+    email: 'Escribe un correo como nombre@ejemplo.com.',
+    signInCode: 'Escribe los 6 dígitos del correo.',
+    nameRequired: 'Escribe tu nombre.',
+    nameTooLong: 'Usa 60 caracteres o menos.',
+    joinCode: 'El código de cuadrilla tiene 8 letras y números.',
+    timeout: 'El servidor tardó demasiado en responder. Intenta de nuevo.',
+    unreachable: 'No hay conexión con el servidor. Revisa tu conexión e intenta de nuevo.',
+    unauthenticated: 'Vuelve a iniciar sesión para continuar.',
+  },
+};

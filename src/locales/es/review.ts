@@ -1,3 +1,101 @@
 import type { Messages } from '../en';
 
-export const review: Messages['review'] = {};
+export const review: Messages['review'] = {
+  title: 'Por revisar',
+  toReview: 'Por revisar',
+  hours: 'Horas',
+  memberCount: {
+    one: '1 miembro',
+    other: '%{count} miembros',
+  },
+  pendingCount: {
+    one: '1 pendiente',
+    other: '%{count} pendientes',
+  },
+  showMore: 'Ver más',
+  tabs: {
+    label: 'Envíos que se muestran',
+    pending: 'Pendientes',
+    reviewed: 'Revisados',
+  },
+  empty: {
+    pending: {
+      title: 'Estás al día',
+      message: 'Los envíos nuevos aparecen aquí cuando tu cuadrilla los manda.',
+    },
+    reviewed: {
+      title: 'Aún no hay revisados',
+      message: 'Aquí se guardan los envíos que apruebas o rechazas.',
+    },
+  },
+  forbidden: {
+    title: 'Solo los revisores pueden ver esto',
+    message: 'Se necesita una cuenta de revisor en una organización con plan activo.',
+    action: 'Abrir cuenta',
+  },
+  invite: {
+    title: 'Invita a tu cuadrilla',
+    code: 'Código de cuadrilla',
+    share: 'Compartir código de cuadrilla',
+    message:
+      'Únete a %{orgName} en Jobsite Timesheet. Abre Ajustes, luego Cuenta, y escribe este código de cuadrilla: %{joinCode}',
+  },
+  logo: {
+    add: 'Agregar un logo',
+    change: 'Cambiar logo',
+    hint: 'Tu cuadrilla lo ve en la app',
+    uploading: 'Subiendo…',
+    saved: 'Logo guardado',
+    remove: 'Quitar logo',
+    removeTitle: '¿Quitar el logo?',
+    removeMessage: 'Tu cuadrilla dejará de verlo.',
+    removed: 'Se quitó el logo',
+  },
+  payroll: {
+    action: 'Exportar horas aprobadas',
+    hint: 'Un archivo CSV para la nómina',
+    exporting: 'Preparando el archivo…',
+    sheetTitle: 'Fechas para exportar',
+    currentPeriod: 'Este periodo',
+    previousPeriod: 'Periodo anterior',
+    noHours: 'No hay horas aprobadas en %{period}.',
+    fileName: 'horas-aprobadas',
+    columns: {
+      name: 'Nombre',
+      email: 'Correo',
+      start: 'Desde',
+      end: 'Hasta',
+      duration: 'Total (h:mm)',
+      hours: 'Total de horas',
+      minutes: 'Total de minutos',
+    },
+  },
+  detail: {
+    title: 'Envío',
+    sentToday: '%{hours} horas · enviado hoy, %{time}',
+    sentOn: '%{hours} horas · enviado el %{date}, %{time}',
+    additionalBody: 'Ya se aprobaron otras horas de este periodo. Estas se suman a ellas.',
+    ownHours: 'Otro revisor tiene que revisar tus propias horas.',
+    approvedBy: 'Aprobado por %{name}',
+    rejectedBy: 'Rechazado por %{name}',
+    missingTitle: 'Este envío se retiró',
+    missingMessage: 'Ya no hay nada que revisar aquí.',
+    backToQueue: 'Volver a la lista',
+  },
+  approve: {
+    action: 'Aprobar',
+    done: 'Aprobaste %{hours} horas de %{name}',
+  },
+  reject: {
+    action: 'Rechazar',
+    title: 'Rechazar estas horas',
+    comment: '¿Qué hay que corregir?',
+    hint: '%{name} verá esto y podrá corregir las horas y enviarlas de nuevo.',
+    confirm: 'Rechazar y enviar comentario',
+    done: 'Devuelto a %{name}',
+  },
+  errors: {
+    commentRequired: 'Escribe qué hay que corregir.',
+    commentTooLong: 'Usa 1,000 caracteres o menos.',
+  },
+};

@@ -1,3 +1,102 @@
 import type { Messages } from '../en';
 
-export const submissions: Messages['submissions'] = {};
+export const submissions: Messages['submissions'] = {
+  title: 'Envíos',
+  additional: 'Horas adicionales',
+  fixPeriod: 'Corregir este periodo',
+  openPeriod: 'Abrir este periodo',
+  dismiss: 'Descartar',
+  showOlder: 'Ver anteriores',
+  refreshFailed: 'No se pudo actualizar',
+  lostMessage:
+    'Estas horas no le llegaron a tu empleador. Ya están desbloqueadas para que las envíes de nuevo.',
+  status: {
+    waiting: 'Esperando conexión',
+    sending: 'Enviando',
+    failed: 'No se envió',
+    pending: 'Pendiente',
+    approved: 'Aprobado',
+    rejected: 'Rechazado',
+  },
+  empty: {
+    title: 'Aún no has enviado nada',
+    message: 'Abre un periodo de pago y toca Enviar para mandar sus totales diarios.',
+    action: 'Abrir periodo de pago',
+  },
+  signedOut: {
+    title: 'Inicia sesión para ver tus envíos',
+    message: 'Se guardan con tu cuenta.',
+  },
+  submit: {
+    action: 'Enviar',
+    title: 'Enviar horas',
+    confirm: 'Enviar %{hours} horas',
+    link: 'Vincular estos registros',
+    total: 'Total',
+    privacy:
+      'Solo estos totales llegan a %{orgName}: sin obras, horarios, notas, tarifas ni ubicaciones. Tus registros se bloquean al enviarlos.',
+    notEnded: 'Este periodo no ha terminado',
+    notEndedBody: 'Termina el %{date}. Las horas posteriores necesitan otro envío.',
+    visits: {
+      one: 'Hay 1 visita a obra sin registrar',
+      other: 'Hay %{count} visitas a obra sin registrar',
+    },
+    visitsBody: 'Si trabajaste, agrega ese tiempo antes de enviar.',
+    excluded: {
+      one: 'Queda fuera 1 registro',
+      other: 'Quedan fuera %{count} registros',
+    },
+    excludedBody: 'Los registros en curso o sin confirmar no se envían.',
+    additionalBody: 'Se suman a las horas ya aprobadas de este periodo.',
+    unlinked: 'Ya hay %{hours} horas aprobadas en estos días',
+    unlinkedBody:
+      'Se enviaron desde otro teléfono o antes de restaurar. Envía solo si es otro trabajo, o contará dos veces.',
+    identical: 'Estas horas ya se enviaron',
+    identicalBody: 'Tus registros se vincularán a ese envío. Nada se envía dos veces.',
+    blocked: '%{period} aún no se revisa',
+    blockedBody: 'Retíralo para enviar todas las horas juntas, o envía estas cuando lo revisen.',
+    withdrawEarlier: 'Retirar el envío anterior',
+  },
+  withdraw: {
+    action: 'Retirar',
+    title: '¿Retirar %{period}?',
+    message:
+      'Tu empleador no verá estas horas hasta que las envíes de nuevo. Tus registros se desbloquean.',
+    done: 'Envío retirado',
+  },
+  period: {
+    unsubmitted: '%{hours} sin enviar',
+  },
+  detached: {
+    badge: 'Bloqueado',
+    title: 'Hay %{hours} horas bloqueadas',
+    body: 'Se enviaron desde una cuenta que no tiene la sesión iniciada. Entra con ella para ver su estado.',
+    unlock: 'Desbloquear aquí',
+    confirmTitle: '¿Desbloquear %{hours} horas?',
+    confirmMessage:
+      'Puede que tu empleador ya las tenga, y desbloquearlas no las retira. Pregunta antes de enviarlas de nuevo para que no cuenten dos veces.',
+    confirm: 'Desbloquear',
+    done: 'Registros desbloqueados',
+  },
+  notices: {
+    rejected: 'Se rechazó %{period}',
+    failed: 'No se envió %{period}',
+    fixHint: 'Mira por qué y envía de nuevo',
+    waiting: {
+      one: '1 envío sin mandar',
+      other: '%{count} envíos sin mandar',
+    },
+    review: {
+      one: '1 hoja de horas por revisar',
+      other: '%{count} hojas de horas por revisar',
+    },
+    reviewHint: 'Tu cuadrilla está esperando',
+    dismissLabel: 'Descartar: %{title}',
+  },
+  errors: {
+    notMember: 'Únete a una organización antes de enviar horas.',
+    noHours: 'Este periodo no tiene horas por enviar.',
+    hoursChanged: 'Tus horas acaban de cambiar. Revisa los totales y envía de nuevo.',
+    overlap: 'Algunas de estas fechas aún no se revisan. Retira primero ese envío.',
+  },
+};
