@@ -29,10 +29,15 @@ export type ConfirmOutcome =
   /** Nothing was written: confirm again with a value for each of `prompt.unknownTimes`. */
   | { status: 'needsTime'; prompt: Prompt };
 
+/** The shift is over 24 hours old: repeat the action with an end that the user chooses. */
+export interface NeedsEndTimeOutcome {
+  status: 'needsEndTime';
+  suggestedEnd: Timestamp;
+}
+
 export type EndShiftOutcome =
   | SavedOutcome
-  /** The shift is over 24 hours old: end it again at a time that the user chooses. */
-  | { status: 'needsEndTime'; suggestedEnd: Timestamp }
+  | NeedsEndTimeOutcome
   /** The shift has no whole minute to record: offer to discard it. */
   | { status: 'tooShort' };
 

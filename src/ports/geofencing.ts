@@ -1,9 +1,6 @@
-import type { Coordinates } from '@/domain/site';
+import type { Region } from '@/domain/detection/regions';
 
-export interface Region extends Coordinates {
-  id: string;
-  radiusM: number;
-}
+export type { Region };
 
 /** The system reports neither a time nor a position with an event. */
 export interface RegionEvent {

@@ -1,3 +1,30 @@
+CREATE TABLE `detection_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`site_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`signal` text NOT NULL,
+	`at` integer NOT NULL,
+	`is_time_known` integer NOT NULL,
+	`handled` integer NOT NULL,
+	FOREIGN KEY (`site_id`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `detection_events_at` ON `detection_events` (`at`);--> statement-breakpoint
+CREATE TABLE `notification_records` (
+	`subject` text PRIMARY KEY NOT NULL,
+	`content` text,
+	`pending_until` integer,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `site_presence` (
+	`site_id` text PRIMARY KEY NOT NULL,
+	`entered_at` integer,
+	`is_in_region` integer NOT NULL,
+	`wifi_joined_at` integer,
+	FOREIGN KEY (`site_id`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `breaks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`entry_id` text NOT NULL,

@@ -1,5 +1,37 @@
-export type DetectionState = object;
+import type { Timestamp } from '@/domain/dates';
+import type { Notice } from '@/domain/shiftOutcome';
+import { createEmitter, type Emitter } from '@/utils/emitter';
+
+/** In-memory state of one process. Whatever must survive a restart is in the database. */
+export interface DetectionState {
+  deviceSync: {
+    /** When the user last brought the app to the foreground. */
+    openedAt: Timestamp | null;
+    /** Set when the system may have dropped the regions, until they are registered again. */
+    isRegistrationDue: boolean;
+    /** Set when the phone has left the refresh region, until the regions are selected again. */
+    isPositionStale: boolean;
+    /** The tasks that are queued but have not started, by name. */
+    waitingTasks: Map<string, Promise<void>>;
+    latestSync: Promise<unknown>;
+  };
+  notices: {
+    pending: { notice: Notice; expiresAt: Timestamp } | null;
+    published: Emitter;
+    /** The notification or entry of the last tap outside the app that was saved. */
+    lastSavedTargetId: string | null;
+  };
+}
 
 export function createDetectionState(): DetectionState {
-  return {};
+  return {
+    deviceSync: {
+      openedAt: null,
+      isRegistrationDue: false,
+      isPositionStale: false,
+      waitingTasks: new Map(),
+      latestSync: Promise.resolve(),
+    },
+    notices: { pending: null, published: createEmitter(), lastSavedTargetId: null },
+  };
 }

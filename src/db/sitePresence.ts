@@ -1,0 +1,34 @@
+import { eq, ne } from 'drizzle-orm';
+
+import { createOutsidePresence, isSamePresence, type Presence } from '@/domain/detection/presence';
+import type { Site } from '@/domain/site';
+
+import type { Database } from './database';
+import { sitePresence } from './schema/detection';
+import { sites } from './schema/sites';
+
+/** Lists the presence of every site that the phone is not simply outside of. */
+export function listPresences(db: Database): Presence[] {
+  return db.select().from(sitePresence).all();
+}
+
+export function getPresence(db: Database, siteId: string): Presence {
+  const row = db.select().from(sitePresence).where(eq(sitePresence.siteId, siteId)).get();
+  return row ?? createOutsidePresence(siteId);
+}
+
+export function savePresence(db: Database, presence: Presence): void {
+  const { siteId, ...fields } = presence;
+  if (isSamePresence(presence, createOutsidePresence(siteId))) {
+    db.delete(sitePresence).where(eq(sitePresence.siteId, siteId)).run();
+    return;
+  }
+  db.insert(sitePresence)
+    .values(presence)
+    .onConflictDoUpdate({ target: sitePresence.siteId, set: fields })
+    .run();
+}
+
+export function listSitesWithNetworks(db: Database): Site[] {
+  return db.select().from(sites).where(ne(sites.wifiSsids, [])).all();
+}

@@ -1,0 +1,23 @@
+import { setEventsHandled } from '@/db/detectionEvents';
+import { isRecordedBy, toRecordedInterval } from '@/domain/detection/recordedTime';
+import type { TimeEntry } from '@/domain/entry';
+
+import type { AppContext } from '../context';
+import { loadTimeline } from './prompts';
+
+/** Lists the enter events of the visits that `storedEntry` handles. */
+export function listVisitEventIds(context: AppContext, storedEntry: TimeEntry): string[] {
+  const { visits, provisionalVisits, shift } = loadTimeline(context, storedEntry.start);
+  const recorded = toRecordedInterval(storedEntry, shift?.coverageEnd ?? Infinity);
+  return [...visits, ...provisionalVisits]
+    .filter((visit) => isRecordedBy(visit, recorded))
+    .flatMap((visit) => visit.enters.map((enter) => enter.id));
+}
+
+/**
+ * Keeps the visits of `storedEntry` from raising prompts once it no longer overlaps them. Call it
+ * inside `commitChange`, before the entry is edited or deleted.
+ */
+export function markVisitsHandled(context: AppContext, storedEntry: TimeEntry): void {
+  setEventsHandled(context.db, listVisitEventIds(context, storedEntry), true);
+}

@@ -1,0 +1,99 @@
+import type { Database } from '@/db/database';
+import { insertEvent, listLatestDeviceEvents } from '@/db/detectionEvents';
+import { getPresence, listPresences, savePresence } from '@/db/sitePresence';
+import { attachSites } from '@/db/sites';
+import type { Timestamp } from '@/domain/dates';
+import { REPLAY_WINDOW_MS } from '@/domain/detection/constants';
+import { isDetectable, type RecentEvent } from '@/domain/detection/detectionEvent';
+import {
+  applyReading,
+  createOutsidePresence,
+  isInside,
+  isSamePresence,
+  type Reading,
+} from '@/domain/detection/presence';
+import { areDistant } from '@/domain/detection/regions';
+import type { Site } from '@/domain/site';
+
+import { commitChange } from '../commitChange';
+import type { AppContext } from '../context';
+
+const RECENT_EVENT_COUNT = 20;
+
+export interface ReadingTime {
+  at: Timestamp;
+  isTimeKnown: boolean;
+}
+
+/** Opening the app replays every region, which reveals changes that happened at an unknown time. */
+export function getReadingTime({ deviceSync }: AppContext, receivedAt: Timestamp): ReadingTime {
+  const { openedAt } = deviceSync;
+  const isReplay = openedAt !== null && Math.abs(receivedAt - openedAt) <= REPLAY_WINDOW_MS;
+  return { at: receivedAt, isTimeKnown: !isReplay };
+}
+
+/** The phone cannot be at two distant sites, so its next enter event there is a real arrival. */
+function expireDistantPresences(db: Database, enteredSite: Site): void {
+  for (const { site, ...presence } of attachSites(db, listPresences(db))) {
+    if (site && areDistant(site, enteredSite)) savePresence(db, { ...presence, enteredAt: null });
+  }
+}
+
+/** Stores one reading of `site`. A replay costs one primary-key lookup and writes nothing. */
+export function recordReading(
+  context: AppContext,
+  site: Site,
+  reading: Reading,
+  time: ReadingTime,
+): void {
+  if (!isDetectable(site)) return;
+  const storedPresence = getPresence(context.db, site.id);
+  const { presence, event } = applyReading(storedPresence, reading, time.at);
+  if (event) {
+    commitChange(context, (db) => {
+      if (event.kind === 'enter') expireDistantPresences(db, site);
+      savePresence(db, presence);
+      insertEvent(db, {
+        ...event,
+        ...time,
+        id: context.createId(),
+        siteId: site.id,
+        handled: false,
+      });
+    });
+  } else if (!isSamePresence(presence, storedPresence)) {
+    // Nothing visible depends on this write, so it does not emit a change.
+    savePresence(context.db, presence);
+  }
+}
+
+/**
+ * Forgets whether the phone is at a site whose detection, pin or radius changed. Call it inside
+ * `commitChange`. If the new region reports the phone inside, the visit continues unbroken.
+ */
+export function resetPresence({ db, clock, createId }: AppContext, siteId: string): void {
+  if (getPresence(db, siteId).enteredAt !== null) {
+    insertEvent(db, {
+      id: createId(),
+      siteId,
+      kind: 'exit',
+      signal: 'reset',
+      at: clock.now(),
+      isTimeKnown: false,
+      handled: true,
+    });
+  }
+  savePresence(db, createOutsidePresence(siteId));
+}
+
+export function listInsideSiteIds({ db, clock }: AppContext): string[] {
+  const presences = listPresences(db).filter((presence) => isInside(presence, clock.now()));
+  return attachSites(db, presences)
+    .filter(({ site }) => site !== null && isDetectable(site))
+    .map(({ siteId }) => siteId);
+}
+
+/** Lists the latest arrivals and departures, newest first. */
+export function listRecentEvents({ db }: AppContext): RecentEvent[] {
+  return listLatestDeviceEvents(db, RECENT_EVENT_COUNT);
+}
