@@ -20,6 +20,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   /** Replaces the hint. */
   error?: string;
+  /** Shows the error border, for fields that share one FieldError. True by default with `error`. */
+  invalid?: boolean;
   /** A unit or symbol inside the field. */
   prefix?: string;
   suffix?: string;
@@ -32,6 +34,7 @@ export function TextField({
   label,
   hint,
   error,
+  invalid = Boolean(error),
   prefix,
   suffix,
   style,
@@ -43,10 +46,10 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isReadOnly = inputProps.readOnly || inputProps.editable === false;
-  const accentColor = error ? colors.danger : colors.primary;
+  const accentColor = invalid ? colors.danger : colors.primary;
   const boxStyle = {
     backgroundColor: isReadOnly ? colors.fill : colors.card,
-    borderColor: isFocused || error ? accentColor : colors.fieldBorder,
+    borderColor: isFocused || invalid ? accentColor : colors.fieldBorder,
     boxShadow: isFocused ? `0 0 0 1px ${accentColor}` : undefined,
   };
 
