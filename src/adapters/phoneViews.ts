@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { NativeViews } from '@/ports/nativeViews';
 
@@ -15,4 +15,6 @@ export const phoneViews: NativeViews = {
   SiteMap: hasMap ? SiteMap : null,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   DocumentPreview,
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -126,7 +126,7 @@ export function AndroidWidgetLayout({
         alignItems: hasTwoColumns ? 'center' : 'flex-start',
         justifyContent: 'space-between',
         flexGap: hasTwoColumns ? spacing.sm : spacing.none,
-        paddingHorizontal: spacing.lg,
+        paddingHorizontal: section.isCompact ? spacing.md : spacing.lg,
         paddingVertical: isShort ? spacing.md : spacing.lg,
         borderRadius: radius.card,
         backgroundGradient: {

@@ -5,6 +5,7 @@ import {
   font,
   foregroundStyle,
   frame,
+  layoutPriority,
   lineLimit,
   minimumScaleFactor,
   monospacedDigit,
@@ -15,18 +16,7 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { DurationProps, StatusSymbol } from './iosLayoutProps';
-import type { SurfacePalette } from './surfacePalette';
-
-export interface IosWidgetProps {
-  url: string;
-  palettes: { light: SurfacePalette; dark: SurfacePalette };
-  duration: DurationProps;
-  statusSymbol: StatusSymbol;
-  statusText: string;
-  detailText: string;
-  siteName?: string;
-}
+import type { IosWidgetProps } from './iosLayoutProps';
 
 /**
  * The Home Screen and Lock Screen widget. Babel turns this function into a string that the widget
@@ -136,7 +126,7 @@ export function IosWidgetLayout(
         <HStack>
           {renderSite()}
           {siteName === undefined ? null : <Spacer />}
-          {detail}
+          <HStack modifiers={[layoutPriority(1)]}>{detail}</HStack>
         </HStack>
       </VStack>
     );

@@ -17,19 +17,7 @@ import {
 import type { LiveActivityEnvironment, LiveActivityLayout as Presentations } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { DurationProps, StatusSymbol } from './iosLayoutProps';
-import type { SurfacePalette } from './surfacePalette';
-
-export interface LiveActivityProps {
-  /** Always the dark palette: the Dynamic Island is black, and the banner matches it. */
-  palette: SurfacePalette;
-  duration: DurationProps;
-  siteName: string;
-  statusSymbol: StatusSymbol;
-  statusText: string;
-  detailText: string;
-  timerExpiredText: string;
-}
+import type { LiveActivityProps } from './iosLayoutProps';
 
 /**
  * The running shift on the Lock Screen, in the Dynamic Island and on a paired watch. Babel turns
@@ -93,7 +81,7 @@ export function LiveActivityLayout(
   const detail = renderLine(detailText, 15, palette.secondaryText);
   const summary = isLive ? (
     <HStack alignment="lastTextBaseline">
-      {renderDuration([font({ size: 44, weight: 'light' }), foregroundStyle(palette.text)])}
+      {renderDuration([font({ size: 40, weight: 'light' }), foregroundStyle(palette.text)])}
       <Spacer />
       <HStack modifiers={[layoutPriority(1)]}>{detail}</HStack>
     </HStack>
@@ -104,7 +92,7 @@ export function LiveActivityLayout(
     </VStack>
   );
 
-  const tint = activityBackgroundTint(palette.gradientStart);
+  const tint = activityBackgroundTint(palette.gradientEnd);
   return {
     banner: (
       <VStack alignment="leading" spacing={6} modifiers={[padding({ all: 16 }), tint]}>

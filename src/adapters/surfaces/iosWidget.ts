@@ -3,34 +3,16 @@ import { createWidget } from 'expo-widgets';
 
 import { DAY_MS } from '@/domain/dates';
 import type { AppState } from '@/ports/appState';
-import { type ShiftSurface, type SurfaceContent, TODAY_URL } from '@/ports/shiftSurfaces';
-import { darkTheme, lightTheme } from '@/theme';
+import type { ShiftSurface } from '@/ports/shiftSurfaces';
 
-import { getStatusSymbol, toDurationProps } from './iosLayoutProps';
-import { IosWidgetLayout, type IosWidgetProps } from './IosWidgetLayout';
-import { getSurfacePalette } from './surfacePalette';
+import { type IosWidgetProps, toWidgetProps } from './iosLayoutProps';
+import { IosWidgetLayout } from './IosWidgetLayout';
 
 /** Matches the widget's `name` in the app config. */
 const WIDGET_NAME = 'TodayWidget';
 const STORAGE_KEY = 'widgetTimeline.v1';
 /** iOS keeps reloading a timeline that has ended, which would use up the reload budget. */
 const TIMELINE_LENGTH_MS = 30 * DAY_MS;
-
-function toWidgetProps(content: SurfaceContent): IosWidgetProps {
-  const { shift, statusText, detailText } = content;
-  return {
-    url: TODAY_URL,
-    palettes: {
-      light: getSurfacePalette(shift, lightTheme),
-      dark: getSurfacePalette(shift, darkTheme),
-    },
-    duration: toDurationProps(content.primaryDuration),
-    statusSymbol: getStatusSymbol(content),
-    statusText,
-    detailText,
-    ...(shift && { siteName: shift.siteName }),
-  };
-}
 
 export function createIosWidget(appState: AppState): ShiftSurface {
   const widget = createWidget<IosWidgetProps>(WIDGET_NAME, IosWidgetLayout);

@@ -3,12 +3,10 @@ import { createLiveActivity, type LiveActivity } from 'expo-widgets';
 
 import { HOUR_MS, MINUTE_MS, type Timestamp } from '@/domain/dates';
 import type { AppState } from '@/ports/appState';
-import { type ShiftSnapshot, type ShiftSurface, TODAY_URL } from '@/ports/shiftSurfaces';
-import { darkTheme } from '@/theme';
+import { type ShiftSurface, TODAY_URL } from '@/ports/shiftSurfaces';
 
-import { getStatusSymbol, toDurationProps } from './iosLayoutProps';
-import { LiveActivityLayout, type LiveActivityProps } from './LiveActivityLayout';
-import { getSurfacePalette } from './surfacePalette';
+import { type LiveActivityProps, toActivityProps } from './iosLayoutProps';
+import { LiveActivityLayout } from './LiveActivityLayout';
 
 const ACTIVITY_NAME = 'ShiftActivity';
 const STORAGE_KEY = 'liveActivityStartedAt.v1';
@@ -17,20 +15,6 @@ const STALE_AFTER_MS = 8 * HOUR_MS - 2 * MINUTE_MS;
 /** An older activity is replaced while the app is open, which restarts the 8 hours. */
 const RENEW_AFTER_MS = HOUR_MS;
 const DISABLED_ERROR_CODE = 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
-
-function toActivityProps({ current, labels }: ShiftSnapshot): LiveActivityProps | null {
-  const { shift, statusText, detailText } = current;
-  if (shift === null) return null;
-  return {
-    palette: getSurfacePalette(shift, darkTheme),
-    duration: toDurationProps(shift.duration),
-    siteName: shift.siteName,
-    statusSymbol: getStatusSymbol(current),
-    statusText,
-    detailText,
-    timerExpiredText: labels.timerExpired,
-  };
-}
 
 async function endActivities(activities: LiveActivity<LiveActivityProps>[]): Promise<void> {
   await Promise.all(activities.map((activity) => activity.end('immediate')));

@@ -7,12 +7,10 @@ import type { ShiftSnapshot } from '@/ports/shiftSurfaces';
 import type { AppContext } from '../context';
 import { getLocalization } from '../localization';
 import { toZonedTime } from '../time';
-import { createSurfaceContent, type SurfaceData } from './surfaceContent';
+import { createShiftSnapshot, type SurfaceData } from './surfaceContent';
 
 export function getShiftSnapshot(context: AppContext): ShiftSnapshot {
   const { db, clock, settings } = context;
-  const localization = getLocalization(context);
-  const { t } = localization;
   const now = toZonedTime(clock, clock.now());
   const today = toLocalDate(now);
   const tomorrow = addDays(today, 1);
@@ -25,15 +23,5 @@ export function getShiftSnapshot(context: AppContext): ShiftSnapshot {
     countedEntries: selectCountedEntries(entries, settings.get()),
     runningEntry: runningEntry && { ...runningEntry, site: findSite(db, runningEntry.siteId) },
   };
-
-  return {
-    current: createSurfaceContent(data, now, localization),
-    afterMidnight: createSurfaceContent(data, midnight, localization),
-    labels: {
-      clockIn: t('surfaces.clockIn'),
-      clockOut: t('surfaces.clockOut'),
-      channelName: t('surfaces.channelName'),
-      timerExpired: t('surfaces.timerExpired'),
-    },
-  };
+  return createShiftSnapshot(data, { now, midnight }, getLocalization(context));
 }

@@ -11,7 +11,7 @@ import { type Break, getStartTime, getWorkedMs, type TimeEntry } from '@/domain/
 import type { WithSite } from '@/domain/site';
 import type { Localization } from '@/locales/localization';
 import { getSiteName } from '@/locales/siteName';
-import type { SurfaceContent, SurfaceDuration } from '@/ports/shiftSurfaces';
+import type { ShiftSnapshot, SurfaceContent, SurfaceDuration } from '@/ports/shiftSurfaces';
 
 export interface SurfaceData {
   countedEntries: CountedEntry[];
@@ -54,7 +54,7 @@ function formatShiftDetail(entry: TimeEntry, time: ZonedTime, localization: Loca
 }
 
 /** Describes `data` as it stands at `time`, provided that nothing is recorded until then. */
-export function createSurfaceContent(
+function createSurfaceContent(
   { countedEntries, runningEntry }: SurfaceData,
   time: ZonedTime,
   localization: Localization,
@@ -100,5 +100,23 @@ export function createSurfaceContent(
     primaryDuration: runningEntryOfToday ? todayTotal : duration,
     statusText: t(isOnBreak ? 'surfaces.onBreak' : 'surfaces.onTheClock'),
     detailText: formatShiftDetail(runningEntry, time, localization),
+  };
+}
+
+export function createShiftSnapshot(
+  data: SurfaceData,
+  { now, midnight }: { now: ZonedTime; midnight: ZonedTime },
+  localization: Localization,
+): ShiftSnapshot {
+  const { t } = localization;
+  return {
+    current: createSurfaceContent(data, now, localization),
+    afterMidnight: createSurfaceContent(data, midnight, localization),
+    labels: {
+      clockIn: t('surfaces.clockIn'),
+      clockOut: t('surfaces.clockOut'),
+      channelName: t('surfaces.channelName'),
+      timerExpired: t('surfaces.timerExpired'),
+    },
   };
 }
