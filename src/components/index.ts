@@ -25,6 +25,7 @@ export * from './lists/DayRow';
 export * from './lists/ListGroup';
 export * from './lists/ListGroupItem';
 export * from './lists/ListRow';
+export * from './lists/OptionRow';
 export * from './lists/RadioRow';
 export * from './lists/SectionHeading';
 export * from './lists/SwitchRow';
