@@ -10,6 +10,10 @@ import type { AppContext } from '../context';
 import { updateSettings } from '../settings';
 import { getToday } from '../time';
 
+export function getSiteRate(context: AppContext, siteId: string | null): number | null {
+  return findSite(context.db, siteId)?.rateCents ?? null;
+}
+
 /**
  * Sets the rate of the stored site `siteId`. Call it inside `commitChange`, while the site's row
  * still has its previous rate. A `change` that has no effect does not need Pro.
