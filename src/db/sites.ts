@@ -1,8 +1,9 @@
-import { eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Site, WithSite } from '@/domain/site';
 
 import type { Database } from './database';
+import { entries } from './schema/entries';
 import { sites } from './schema/sites';
 
 /** Finds a site by `id`, even a deleted one. */
@@ -19,6 +20,27 @@ export function listActiveSites(db: Database): Site[] {
     .where(isNull(sites.deletedAt))
     .orderBy(sql`${sites.name} collate nocase`)
     .all();
+}
+
+/** Lists every site, deleted or not, newest first. */
+export function listAllSites(db: Database): Site[] {
+  return db.select().from(sites).orderBy(desc(sites.createdAt)).all();
+}
+
+export function hasDetectingSite(db: Database): boolean {
+  const condition = and(isNull(sites.deletedAt), eq(sites.detectEnabled, true));
+  return db.select({ id: sites.id }).from(sites).where(condition).limit(1).all().length > 0;
+}
+
+/** Lists the distinct site ids of the latest `entryCount` entries, most recent first. */
+export function listRecentSiteIds(db: Database, entryCount: number): string[] {
+  const rows = db
+    .select({ siteId: entries.siteId })
+    .from(entries)
+    .orderBy(desc(entries.start))
+    .limit(entryCount)
+    .all();
+  return [...new Set(rows.flatMap((row) => row.siteId ?? []))];
 }
 
 /** Adds each item's site, deleted or not, reading only the sites that `items` refer to. */

@@ -50,3 +50,25 @@ export function canRequestPermission(status: PermissionStatus, name: PermissionN
   if (name === 'backgroundLocation' && status.foregroundLocation !== 'granted') return false;
   return status[name] === 'requestable';
 }
+
+/** The permissions whose dialogs resolve each problem, in request order. */
+export const PROBLEM_PERMISSIONS: Record<PermissionProblem, readonly PermissionName[]> = {
+  locationOff: [],
+  locationNotAlways: ['foregroundLocation', 'backgroundLocation'],
+  locationApproximate: [],
+  notificationsOff: ['notifications'],
+};
+
+/** False when only the system settings can resolve `problem`. */
+export function hasSystemDialog(status: PermissionStatus, problem: PermissionProblem): boolean {
+  return PROBLEM_PERMISSIONS[problem].some((name) => canRequestPermission(status, name));
+}
+
+export type LocationProblem = 'locationOff' | 'locationDenied' | 'locationApproximate';
+
+/** Returns what prevents a precise reading in the foreground. Background access is not needed. */
+export function findLocationProblem(status: PermissionStatus): LocationProblem | null {
+  if (!status.isLocationServiceOn) return 'locationOff';
+  if (status.foregroundLocation !== 'granted') return 'locationDenied';
+  return status.isLocationPrecise ? null : 'locationApproximate';
+}

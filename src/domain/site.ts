@@ -14,6 +14,8 @@ export type SiteColor = (typeof SITE_COLORS)[number];
 
 export const MAX_NAME_LENGTH = 60;
 export const MIN_RADIUS_M = 50;
+/** Below this radius, ordinary positioning error causes missed and false events. */
+export const MIN_RELIABLE_RADIUS_M = 100;
 export const DEFAULT_RADIUS_M = 150;
 export const MAX_RADIUS_M = 1000;
 
@@ -38,3 +40,17 @@ export interface Site extends Coordinates {
 }
 
 export type WithSite<Item> = Item & { site: Site | null };
+
+export type DetectionStatus = 'active' | 'noPermission' | 'off';
+
+export function getDetectionStatus(site: Site, hasPermissions: boolean): DetectionStatus {
+  if (!site.detectEnabled) return 'off';
+  return hasPermissions ? 'active' : 'noPermission';
+}
+
+/** Returns the first of the colors that `sites` use least. */
+export function chooseSiteColor(sites: Site[]): SiteColor {
+  const countUses = (color: SiteColor): number =>
+    sites.filter((site) => site.color === color).length;
+  return SITE_COLORS.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
+}

@@ -1,6 +1,7 @@
 import type { Coordinates } from './site';
 
-export type Axis = keyof Coordinates;
+export const AXIS_NAMES = ['lat', 'lng'] as const;
+export type Axis = (typeof AXIS_NAMES)[number];
 
 export type CoordinateErrorCode =
   | 'coordinateMissing'
@@ -50,6 +51,17 @@ const LINK_COORDINATES_PATTERN =
 
 export function formatCoordinate(degrees: number): string {
   return degrees.toFixed(DECIMAL_COUNT);
+}
+
+export function formatCoordinates({ lat, lng }: Coordinates): Record<Axis, string> {
+  return { lat: formatCoordinate(lat), lng: formatCoordinate(lng) };
+}
+
+/** Compares at the precision of `formatCoordinate`, so that a trip through a form is no change. */
+export function areCoordinatesEqual(first: Coordinates, second: Coordinates): boolean {
+  return AXIS_NAMES.every(
+    (axis) => Number(formatCoordinate(first[axis])) === Number(formatCoordinate(second[axis])),
+  );
 }
 
 /** Replaces the typographic variants that keyboards and map apps produce with ASCII. */
@@ -161,7 +173,7 @@ export interface CoordinateFieldsResult {
 export function parseCoordinateFields(texts: Record<Axis, string>): CoordinateFieldsResult {
   const coordinates = { lat: 0, lng: 0 };
   const errors: CoordinateFieldsResult['errors'] = [];
-  for (const axis of ['lat', 'lng'] as const) {
+  for (const axis of AXIS_NAMES) {
     const input = parseCoordinateInput(texts[axis], axis);
     if (input.kind === 'pair') return { coordinates: input.coordinates, errors: [] };
     if (input.kind === 'single') coordinates[axis] = input.degrees;

@@ -1,3 +1,95 @@
 import type { Messages } from '../en';
 
-export const permissions: Messages['permissions'] = {};
+export const permissions: Messages['permissions'] = {
+  title: 'Permisos',
+  remindersOff: 'Recordatorios apagados',
+  fix: 'Activar',
+  openSettings: 'Abrir ajustes del teléfono',
+  summary: {
+    readyTitle: 'Los recordatorios pueden funcionar',
+    readyBody: 'Tu teléfono permite todo lo que necesitan los recordatorios de llegada y salida.',
+    blockedBody: {
+      one: 'Falta cambiar 1 ajuste. Igual puedes marcar entrada y salida.',
+      other: 'Falta cambiar %{count} ajustes. Igual puedes marcar entrada y salida.',
+    },
+    noSitesTitle: 'Ninguna obra tiene recordatorios',
+    noSitesBody: 'Tu teléfono está listo. Agrega una obra o activa "Recordarme aquí" en una.',
+  },
+  checklist: {
+    title: 'Lo que necesitan los recordatorios',
+    on: 'Sí',
+    off: 'No',
+    pending: 'Aún no',
+  },
+  problems: {
+    locationOff: {
+      title: 'Ubicación del teléfono',
+      summary: 'Activa la ubicación del teléfono',
+      detail: 'La ubicación está apagada en todo el teléfono y no sabe cuándo llegas a una obra.',
+    },
+    locationNotAlways: {
+      title: 'Ubicación: Siempre',
+      summary: 'Cambia el acceso a la ubicación a Siempre',
+      detail:
+        'Los recordatorios llegan con la app cerrada. En Ubicación, elige "Siempre" o "Permitir todo el tiempo".',
+    },
+    locationApproximate: {
+      title: 'Ubicación precisa',
+      summary: 'Activa la ubicación precisa',
+      detail:
+        'Una ubicación aproximada no basta para encontrar una obra. En Ubicación, activa "Precisa".',
+    },
+    notificationsOff: {
+      title: 'Notificaciones',
+      summary: 'Permite las notificaciones',
+      detail: 'Un recordatorio es una notificación con un botón para confirmar.',
+    },
+  },
+  explainer: {
+    title: 'Activa los recordatorios',
+    disclosure:
+      'Jobsite Timesheet usa tu ubicación para recordarte marcar entrada y salida en tus obras, incluso cuando la app está cerrada o no está en uso.',
+    locationTitle: 'Permite la ubicación',
+    locationBody: 'Deja activada "Precisa"',
+    alwaysTitle: 'Luego elige Siempre',
+    alwaysBody: 'O "Permitir todo el tiempo"',
+    notificationsTitle: 'Permite las notificaciones',
+    notificationsBody: 'Un toque registra la hora',
+    privacy: 'Tu ubicación nunca sale de este teléfono y no se guarda tu recorrido.',
+    accept: 'Continuar',
+    decline: 'Ahora no',
+    enabled: 'Recordatorios activados',
+  },
+  readingErrors: {
+    locationOff: 'La ubicación de tu teléfono está apagada. Actívala e intenta de nuevo.',
+    locationDenied: 'Esto necesita acceso a la ubicación y la app no lo tiene.',
+    locationApproximate:
+      'Tu teléfono solo le da a esta app una ubicación aproximada. Activa "Precisa" e intenta de nuevo.',
+    noPosition: 'Tu teléfono no encontró su ubicación. Sal a un lugar abierto e intenta de nuevo.',
+    noNetwork: 'Tu teléfono no está en una red Wi-Fi o no comparte su nombre. Puedes escribirlo.',
+  },
+  test: {
+    send: 'Enviar un recordatorio de prueba',
+    sent: 'Recordatorio de prueba enviado',
+    notificationsOff: 'Primero permite las notificaciones y luego repite la prueba.',
+  },
+  events: {
+    title: 'Llegadas y salidas recientes',
+    empty: 'Nada todavía',
+    emptyBody: 'Aparecen después de tu próxima visita a una obra.',
+    enter: 'Llegaste',
+    exit: 'Saliste',
+    wifi: 'Conexión Wi-Fi',
+    before: 'antes de %{time}',
+    footnote: 'Solo se guardan la obra y la hora, por %{dayCount} días.',
+  },
+  tips: {
+    title: 'Para recordatorios confiables',
+    forceQuitTitle: 'No fuerces el cierre de la app',
+    forceQuitBody: 'Si la cierras deslizándola, los recordatorios pueden parar hasta que la abras.',
+    batteryTitle: 'Revisa el ahorro de batería',
+    batteryBody: 'El ahorro de energía y No molestar pueden retrasar u ocultar un recordatorio.',
+    delayTitle: 'Dale unos minutos',
+    delayBody: 'El teléfono puede tardar o no notar una visita. Siempre puedes cambiar la hora.',
+  },
+};
