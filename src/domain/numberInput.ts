@@ -2,6 +2,8 @@ import { getMinorUnitDigits, toMajorUnits } from './currency';
 import { formatDuration } from './duration';
 import { MAX_RATE_CENTS } from './settings';
 
+export const MAX_NUMBER_INPUT_LENGTH = 32;
+
 /** Why typed text is not a valid number. The other fields are the parameters of its message. */
 export type NumberInputError =
   | { code: 'empty' | 'notANumber' | 'notPositive' | 'notWhole' | 'misplacedSeparator' }

@@ -1,6 +1,8 @@
 import { getMinorUnitDigits } from './currency';
 import { divideHalfUp } from './money';
-import { MAX_RATE_CENTS } from './settings';
+import { MAX_RATE_CENTS, type Settings } from './settings';
+
+const EXAMPLE_RATE_MAJOR_UNITS = 30;
 
 export const RATE_SCOPES = ['fromToday', 'allEntries'] as const;
 export type RateScope = (typeof RATE_SCOPES)[number];
@@ -21,4 +23,9 @@ export function rescaleRate(rateCents: number, fromCurrency: string, toCurrency:
     BigInt(10 ** getMinorUnitDigits(fromCurrency)),
   );
   return Math.min(Math.max(rescaledCents, 1), MAX_RATE_CENTS);
+}
+
+/** Returns a rate to illustrate a setting with: the default rate when there is one. */
+export function getExampleRate({ defaultRateCents, currency }: Settings): number {
+  return defaultRateCents ?? EXAMPLE_RATE_MAJOR_UNITS * 10 ** getMinorUnitDigits(currency);
 }

@@ -69,6 +69,7 @@ export const billing = {
   },
   subscribed: {
     headline: 'You have Pro',
+    status: 'Your subscription is active',
     manage: 'Manage subscription',
     manageBody: 'See your renewal date, change plans or cancel in the store.',
   },

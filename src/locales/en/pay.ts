@@ -10,8 +10,6 @@ export const pay = {
     title: 'Rates',
     defaultRate: 'Default rate',
     defaultRateBody: 'For every jobsite without its own rate',
-    change: 'Change',
-    changeDefault: 'Change default rate',
     emptyTitle: 'What do you earn an hour?',
     emptyBody: 'Set a rate to see your earnings on Today and in each pay period.',
     setDefault: 'Set default rate',
@@ -104,7 +102,6 @@ export const pay = {
     automaticBody: '%{day}, based on your pay period',
     example: 'Example week',
     exampleRate: 'at %{rate}/h',
-    exampleInvalid: 'Fix the numbers below to update the example.',
     exampleDay: '%{day}: %{regular} regular, %{overtime} overtime',
     footnote:
       'No hour counts as overtime twice. These rules apply to all your entries, past ones too.',

@@ -71,6 +71,7 @@ export const billing: Messages['billing'] = {
   },
   subscribed: {
     headline: 'Tienes Pro',
+    status: 'Tu suscripción está activa',
     manage: 'Administrar suscripción',
     manageBody: 'Consulta tu renovación, cambia de plan o cancela en la tienda.',
   },

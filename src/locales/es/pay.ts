@@ -12,8 +12,6 @@ export const pay: Messages['pay'] = {
     title: 'Tarifas',
     defaultRate: 'Tarifa general',
     defaultRateBody: 'Para toda obra sin tarifa propia',
-    change: 'Cambiar',
-    changeDefault: 'Cambiar tarifa general',
     emptyTitle: '¿Cuánto ganas por hora?',
     emptyBody: 'Pon una tarifa para ver tus ganancias en Hoy y en cada periodo de pago.',
     setDefault: 'Poner tarifa general',
@@ -106,7 +104,6 @@ export const pay: Messages['pay'] = {
     automaticBody: '%{day}, según tu periodo de pago',
     example: 'Semana de ejemplo',
     exampleRate: 'a %{rate}/h',
-    exampleInvalid: 'Corrige los números de abajo para actualizar el ejemplo.',
     exampleDay: '%{day}: %{regular} normales, %{overtime} extra',
     footnote:
       'Ninguna hora cuenta dos veces como extra. Estas reglas se aplican a todos tus registros, también a los anteriores.',

@@ -2,39 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Stack, type StackProps, Text, type TextTone, Touchable } from '@/components';
+import { Icon, Row, Text, Touchable } from '@/components';
 import { ProBadge } from '@/components/ProBadge';
 import type { DateRange } from '@/domain/dates';
 import { formatDuration } from '@/domain/duration';
-import { useEarnings, useMoneyFormatter } from '@/hooks/earnings';
+import { useEarnings } from '@/hooks/earnings';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing } from '@/theme';
 
-interface FigureProps {
-  label: string;
-  value: string;
-  align: StackProps['align'];
-  tone?: TextTone;
-}
-
-function Figure({ label, value, align, tone }: FigureProps): ReactElement {
-  return (
-    <Stack accessible gap="none" align={align}>
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
-      <Text tabular variant="headline" tone={tone}>
-        {value}
-      </Text>
-    </Stack>
-  );
-}
+import { PayFigures } from './PayFigures';
 
 /** The regular hours, overtime and earnings of `range`, as a row for the enclosing card. */
 export function PeriodEarnings({ range }: { range: DateRange }): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const formatCents = useMoneyFormatter();
   const totals = useEarnings(range);
 
   if (!totals) {
@@ -50,27 +31,8 @@ export function PeriodEarnings({ range }: { range: DateRange }): ReactElement {
     );
   }
 
-  const { regularMinutes, overtimeMinutes, unratedMinutes, amountCents } = totals;
-  const figures = (
-    <Row wrap justify="space-between">
-      <Figure
-        align="flex-start"
-        label={t('pay.earnings.regular')}
-        value={formatDuration(regularMinutes)}
-      />
-      <Figure
-        align="center"
-        label={t('pay.earnings.overtime')}
-        value={formatDuration(overtimeMinutes)}
-      />
-      <Figure
-        align="flex-end"
-        label={t('pay.earnings.amount')}
-        value={amountCents === null ? t('pay.rates.setRate') : formatCents(amountCents)}
-        tone={amountCents === null ? 'primary' : 'default'}
-      />
-    </Row>
-  );
+  const { unratedMinutes, amountCents } = totals;
+  const figures = <PayFigures {...totals} />;
   if (amountCents !== null && unratedMinutes === 0) return figures;
 
   return (

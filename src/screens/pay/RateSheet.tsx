@@ -11,14 +11,12 @@ import {
   Text,
   useConfirm,
 } from '@/components';
-import { formatMoneyInput } from '@/domain/numberInput';
+import { formatMoneyInput, MAX_NUMBER_INPUT_LENGTH } from '@/domain/numberInput';
 import { createRateFormSchema, type RateFormValues } from '@/domain/payForms';
 import { RATE_SCOPES, type RateChange, type RateScope } from '@/domain/rates';
 import { useSettings } from '@/hooks/settings';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { describeNumberInputError } from '@/locales/numberInputText';
-
-const MAX_INPUT_LENGTH = 32;
 
 export interface RateSheetProps {
   visible: boolean;
@@ -118,7 +116,7 @@ export function RateSheet(props: RateSheetProps): ReactElement {
           prefix={currencySymbol}
           suffix={t('pay.rates.perHour')}
           inputMode="decimal"
-          maxLength={MAX_INPUT_LENGTH}
+          maxLength={MAX_NUMBER_INPUT_LENGTH}
         />
         {hasPreviousRate && (
           <Controller
