@@ -1,5 +1,7 @@
 import type { DayTotal, Page, Submission } from './submission';
 
+export const MAX_PAYROLL_DAY_COUNT = 366;
+
 export interface MemberIdentity {
   userId: string;
   memberName: string;

@@ -70,6 +70,7 @@ export const review = {
   },
   detail: {
     title: 'Submission',
+    sentBy: 'Submitted by %{email}',
     sentToday: '%{hours} hours · sent today at %{time}',
     sentOn: '%{hours} hours · sent %{date} at %{time}',
     additionalBody: 'Other hours in this period were already approved. These go on top of them.',

@@ -30,7 +30,6 @@ export const submissions = {
     title: 'Submit hours',
     confirm: 'Submit %{hours} hours',
     link: 'Link these entries',
-    total: 'Total',
     privacy:
       'Only these totals go to %{orgName}: no jobsites, clock times, notes, rates or locations. Your entries lock once submitted.',
     notEnded: "This period isn't over",
@@ -58,6 +57,7 @@ export const submissions = {
   },
   withdraw: {
     action: 'Withdraw',
+    submission: 'Withdraw submission',
     title: 'Withdraw %{period}?',
     message:
       "Your employer won't see these hours until you submit them again. Your entries are unlocked.",
@@ -68,13 +68,13 @@ export const submissions = {
   },
   detached: {
     badge: 'Locked',
-    title: '%{hours} hours are locked',
-    body: "They were submitted from an account that isn't signed in. Sign in with it to get their status.",
-    unlock: 'Unlock on this phone',
-    confirmTitle: 'Unlock %{hours} hours?',
+    hint: "Submitted from an account that isn't signed in",
+    title: 'Locked on this phone',
+    body: "These hours were submitted from an account that isn't signed in. Sign in with it to get their status.",
+    unlock: 'Unlock',
+    confirmTitle: 'Unlock %{period}?',
     confirmMessage:
       "Your employer may already have them, and unlocking doesn't take them back. Ask before you submit them again, so they don't count twice.",
-    confirm: 'Unlock',
     done: 'Entries unlocked',
   },
   notices: {

@@ -72,6 +72,7 @@ export const review: Messages['review'] = {
   },
   detail: {
     title: 'Envío',
+    sentBy: 'Enviado por %{email}',
     sentToday: '%{hours} horas · enviado hoy, %{time}',
     sentOn: '%{hours} horas · enviado el %{date}, %{time}',
     additionalBody: 'Ya se aprobaron otras horas de este periodo. Estas se suman a ellas.',

@@ -32,7 +32,6 @@ export const submissions: Messages['submissions'] = {
     title: 'Enviar horas',
     confirm: 'Enviar %{hours} horas',
     link: 'Vincular estos registros',
-    total: 'Total',
     privacy:
       'Solo estos totales llegan a %{orgName}: sin obras, horarios, notas, tarifas ni ubicaciones. Tus registros se bloquean al enviarlos.',
     notEnded: 'Este periodo no ha terminado',
@@ -59,6 +58,7 @@ export const submissions: Messages['submissions'] = {
   },
   withdraw: {
     action: 'Retirar',
+    submission: 'Retirar envío',
     title: '¿Retirar %{period}?',
     message:
       'Tu empleador no verá estas horas hasta que las envíes de nuevo. Tus registros se desbloquean.',
@@ -69,13 +69,13 @@ export const submissions: Messages['submissions'] = {
   },
   detached: {
     badge: 'Bloqueado',
-    title: 'Hay %{hours} horas bloqueadas',
-    body: 'Se enviaron desde una cuenta que no tiene la sesión iniciada. Entra con ella para ver su estado.',
-    unlock: 'Desbloquear aquí',
-    confirmTitle: '¿Desbloquear %{hours} horas?',
+    hint: 'Enviado desde una cuenta sin sesión iniciada',
+    title: 'Bloqueado en este teléfono',
+    body: 'Estas horas se enviaron desde una cuenta que no tiene la sesión iniciada. Entra con ella para ver su estado.',
+    unlock: 'Desbloquear',
+    confirmTitle: '¿Desbloquear %{period}?',
     confirmMessage:
       'Puede que tu empleador ya las tenga, y desbloquearlas no las retira. Pregunta antes de enviarlas de nuevo para que no cuenten dos veces.',
-    confirm: 'Desbloquear',
     done: 'Registros desbloqueados',
   },
   notices: {

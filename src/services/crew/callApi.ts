@@ -36,6 +36,11 @@ export function getApiFailure(error: unknown): ApiFailure | null {
   return error instanceof RequestFailedError ? error.failure : null;
 }
 
+export function isRetryableError(error: unknown): boolean {
+  const kind = getApiFailure(error)?.kind;
+  return kind === 'timeout' || kind === 'unreachable' || kind === 'temporary';
+}
+
 /** @throws RequestFailedError when signed out. */
 export function requireAccount(context: AppContext): Account {
   const account = getAccount(context);

@@ -7,32 +7,33 @@ import { callApi } from './callApi';
 import { releaseLocks, removeQueueItems } from './queue';
 import { getAccount, getSession } from './session';
 
-/** Lists the locks that no sync will update, because their account is not the one signed in. */
+/** Lists the locks that no sync updates because their account is not signed in, latest first. */
 export function listDetachedLocks(context: AppContext, range: DateRange | null): SubmissionLock[] {
   const session = getSession(context);
-  return listLocks(context.db, range).filter(({ owner }) => {
+
+  function isDetached({ owner }: SubmissionLock): boolean {
     if (!session) return true;
     return owner ? owner.userId !== session.account.userId : session.hasVerifiedLocks;
-  });
+  }
+
+  return listLocks(context.db, range)
+    .filter(isDetached)
+    .sort((a, b) => Date.parse(b.lastDate) - Date.parse(a.lastDate));
 }
 
-/** A restored lock may be this account's own, still queued on the old phone. This stops it there. */
-async function withdrawUnownedIds(context: AppContext, ids: string[]): Promise<void> {
+/** Unlocks at the user's request, for when they cannot sign in to the account that submitted. */
+export async function releaseDetachedLock(
+  context: AppContext,
+  submissionId: string,
+): Promise<void> {
+  const hasId = (lock: SubmissionLock): boolean => lock.submissionId === submissionId;
+  const lock = listDetachedLocks(context, null).find(hasId);
+  if (!lock) return;
   const account = getAccount(context);
-  if (!account) return;
-  for (const { submissionId, owner } of listUndecidedLocks(context.db)) {
-    if (owner || !ids.includes(submissionId)) continue;
+  if (account && !lock.owner && listUndecidedLocks(context.db).some(hasId)) {
+    // A restored lock may be this account's own and still queued on the old phone.
     await callApi(context, account, (api) => api.withdrawSubmission(submissionId));
   }
-}
-
-/** Unlocks at the user's request, for when the account that submitted is deleted or out of reach. */
-export async function releaseDetachedLocks(
-  context: AppContext,
-  range: DateRange | null,
-): Promise<void> {
-  const ids = listDetachedLocks(context, range).map((lock) => lock.submissionId);
-  await withdrawUnownedIds(context, ids);
-  await removeQueueItems(context, (item) => ids.includes(item.id));
-  releaseLocks(context, ids);
+  await removeQueueItems(context, (item) => item.id === submissionId);
+  releaseLocks(context, [submissionId]);
 }

@@ -1,26 +1,24 @@
 import type { Account } from '@/domain/crew/account';
-import { buildHistory, type SubmissionRecord } from '@/domain/crew/history';
+import { buildHistory, type HistorySources, type SubmissionRecord } from '@/domain/crew/history';
 import type { Page, Submission } from '@/domain/crew/submission';
-import { indexById } from '@/utils/collections';
 
 import type { AppContext } from '../context';
 import { callApi } from './callApi';
 import { listQueueItems } from './queue';
 import { getSession } from './session';
 
-/** Lists the signed-in account's queued and cached submissions, followed by `olderSubmissions`. */
-export function listHistory(
-  context: AppContext,
-  olderSubmissions: Submission[] = [],
-): SubmissionRecord[] {
+/** Returns the queued and cached submissions of the signed-in account only. */
+export function getHistorySources(context: AppContext): HistorySources {
   const session = getSession(context);
-  if (!session) return [];
-  const cachedSubmissions = session.submissionPage?.items ?? [];
-  return buildHistory({
-    queueItems: listQueueItems(context, session.account),
-    submissions: [...indexById([...cachedSubmissions, ...olderSubmissions]).values()],
-    currentOrgId: session.account.orgId,
-  });
+  return {
+    queueItems: session ? listQueueItems(context, session.account) : [],
+    submissions: session?.submissionPage?.items ?? [],
+    currentOrgId: session?.account.orgId ?? null,
+  };
+}
+
+export function listHistory(context: AppContext): SubmissionRecord[] {
+  return buildHistory(getHistorySources(context));
 }
 
 export function fetchSubmissionPage(

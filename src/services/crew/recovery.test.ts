@@ -10,7 +10,7 @@ import {
 } from '@test/crewApp';
 
 import { signOut } from './account';
-import { listDetachedLocks, releaseDetachedLocks } from './detachedLocks';
+import { listDetachedLocks, releaseDetachedLock } from './detachedLocks';
 import { reconcileCrewAfterRestore } from './localData';
 import { releaseLocks, updateQueueItem } from './queue';
 import { getSubmissionDraft } from './submitPeriod';
@@ -31,6 +31,10 @@ async function restoreOnNewPhone(oldApp: CrewApp, entries = oldApp.listEntries()
   const app = await createCrewApp(oldApp.api);
   await restoreEntries(app, entries);
   return app;
+}
+
+function releaseFirstLock(app: CrewApp) {
+  return releaseDetachedLock(app.context, app.listEntries()[0]!.submissionId!);
 }
 
 describe('after a crash', () => {
@@ -125,7 +129,7 @@ describe('after a restore', () => {
     await app.signInAs(OTHER_EMAIL);
     expect(listDetachedLocks(app.context, WEEK)).toMatchObject([{ totalMinutes: 480 }]);
 
-    await releaseDetachedLocks(app.context, WEEK);
+    await releaseFirstLock(app);
 
     expect(app.listEntryStatuses()).toEqual(['confirmed']);
     expect(app.api.listSubmissions()).toHaveLength(1);
@@ -137,7 +141,7 @@ describe('after a restore', () => {
     const app = await restoreOnNewPhone(oldApp);
     const callCount = app.api.calls.length;
 
-    await releaseDetachedLocks(app.context, null);
+    await releaseFirstLock(app);
 
     expect(app.listEntryStatuses()).toEqual(['confirmed']);
     expect(app.api.calls).toHaveLength(callCount);
@@ -147,7 +151,7 @@ describe('after a restore', () => {
     const { app: oldApp } = await createQueuedApp();
     const app = await restoreOnNewPhone(oldApp);
     await app.signInAs(MEMBER_EMAIL);
-    await releaseDetachedLocks(app.context, WEEK);
+    await releaseFirstLock(app);
     app.api.decide(await app.submit(), { decision: 'approve' });
 
     await oldApp.setOnline(true);
@@ -181,12 +185,12 @@ describe('after a restore', () => {
   });
 });
 
-describe('releaseDetachedLocks', () => {
+describe('releaseDetachedLock', () => {
   it('removes the queue item, so that a later sign-in does not send it', async () => {
     const { app } = await createQueuedApp();
     await signOut(app.context);
 
-    await releaseDetachedLocks(app.context, WEEK);
+    await releaseFirstLock(app);
     await app.setOnline(true);
     await app.signInAs(MEMBER_EMAIL);
 
@@ -198,7 +202,7 @@ describe('releaseDetachedLocks', () => {
     const app = await createMemberApp();
     await app.submit();
 
-    await releaseDetachedLocks(app.context, null);
+    await releaseFirstLock(app);
 
     expect(app.listEntryStatuses()).toEqual(['submitted']);
   });

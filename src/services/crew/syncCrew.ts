@@ -37,6 +37,12 @@ function scheduleRetry(context: AppContext, error: unknown): void {
   const delayMs = Math.max(minDelayMs, getBackoffDelayMs(crewSync.retryCount));
   crewSync.retryCount += 1;
   crewSync.retryTimer = setTimeout(() => requestSync(context), delayMs);
+  if (crewSync.retryCount === 1) context.changes.emit();
+}
+
+/** True from a failed attempt to send the queue until the next successful sync. */
+export function isQueueStalled(context: AppContext): boolean {
+  return context.crewSync.retryCount > 0;
 }
 
 /**

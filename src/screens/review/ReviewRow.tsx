@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Avatar, ListRow } from '@/components';
+import { getMemberLabel, type ReviewSubmission } from '@/domain/crew/review';
+import { formatDuration } from '@/domain/duration';
+import { useLocalization } from '@/locales/LocalizationContext';
+
+import { StatusBadge } from '../submissions/StatusBadge';
+import { usePeriodLabel } from '../submissions/usePeriodLabel';
+
+export function ReviewRow({ submission }: { submission: ReviewSubmission }): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const periodLabel = usePeriodLabel(submission);
+  const name = getMemberLabel(submission);
+  const duration = formatDuration(submission.totalMinutes);
+  const isPending = submission.status === 'pending';
+  const details = [
+    periodLabel,
+    !isPending && duration,
+    submission.isAdditional && t('submissions.additional'),
+  ];
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      figure={isPending ? duration : undefined}
+      trailing={!isPending && <StatusBadge status={submission.status} />}
+      onPress={() => navigation.navigate('SubmissionDetail', { submissionId: submission.id })}
+    />
+  );
+}
