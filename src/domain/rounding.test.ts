@@ -1,4 +1,4 @@
-import { ROUNDING_INCREMENTS, ROUNDING_MODES, roundMinutes } from './rounding';
+import { getRoundingBounds, ROUNDING_INCREMENTS, ROUNDING_MODES, roundMinutes } from './rounding';
 
 describe('roundMinutes', () => {
   it.each([
@@ -44,3 +44,16 @@ describe('roundMinutes', () => {
     },
   );
 });
+
+it.each([
+  [15, 'nearest', 473, 487],
+  [30, 'nearest', 465, 494],
+  [15, 'up', 466, 480],
+  [15, 'down', 480, 494],
+  [0, 'nearest', 480, 480],
+] as const)(
+  'getRoundingBounds of 480 at %i %s is %i to %i',
+  (roundingMinutes, roundingMode, min, max) => {
+    expect(getRoundingBounds(480, { roundingMinutes, roundingMode })).toEqual({ min, max });
+  },
+);

@@ -20,3 +20,15 @@ export function roundMinutes(
   if (roundingMinutes === 0) return minutes;
   return ROUNDING_FUNCTIONS[roundingMode](minutes / roundingMinutes) * roundingMinutes;
 }
+
+/** Returns the shortest and longest durations that `rule` rounds to `roundedMinutes`. */
+export function getRoundingBounds(
+  roundedMinutes: number,
+  { roundingMinutes, roundingMode }: RoundingRule,
+): { min: number; max: number } {
+  const durations = Array.from(
+    { length: 2 * roundingMinutes + 1 },
+    (_, index) => roundedMinutes - roundingMinutes + index,
+  ).filter((minutes) => roundMinutes(minutes, roundingMinutes, roundingMode) === roundedMinutes);
+  return { min: Math.min(...durations), max: Math.max(...durations) };
+}

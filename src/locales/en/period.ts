@@ -14,7 +14,6 @@ export const period = {
     total: 'Total',
     bySite: 'Hours per site',
     export: 'Export',
-    exportLocked: 'Export, a Pro feature',
     runningLeftOut: "Your running shift isn't counted yet",
     unconfirmedLeftOut: {
       one: "1 unconfirmed entry isn't counted",
@@ -23,10 +22,8 @@ export const period = {
     emptyHint: 'No hours in this period. Tap a day to add some.',
   },
   visits: {
-    count: { one: '1 unrecorded visit', other: '%{count} unrecorded visits' },
     title: 'Unrecorded visits',
-    explanation:
-      "You were at these jobsites without clocking in. They don't count until you add them.",
+    showAll: 'Show all %{count} visits',
     add: 'Add visit: %{visit}',
     dismiss: 'Dismiss visit: %{visit}',
   },
@@ -42,8 +39,7 @@ export const period = {
     },
     chooseAnchor: 'Tap the first day of any pay period',
     chooseStart: 'Tap the first and last day of a period',
-    chooseEnd: 'Now tap the last day',
-    tooLong: 'A custom period can be up to %{max} days. This one is %{dayCount}.',
+    chooseEnd: 'Now tap the last day (up to %{max} days)',
     semimonthlyHint:
       'Periods run from the 1st to the 15th, and from the 16th to the end of the month.',
     preview: 'Your pay periods',

@@ -16,7 +16,6 @@ export const period: Messages['period'] = {
     total: 'Total',
     bySite: 'Horas por obra',
     export: 'Exportar',
-    exportLocked: 'Exportar, función de Pro',
     runningLeftOut: 'Tu turno en curso aún no cuenta',
     unconfirmedLeftOut: {
       one: '1 registro sin confirmar no cuenta',
@@ -25,9 +24,8 @@ export const period: Messages['period'] = {
     emptyHint: 'No hay horas en este periodo. Toca un día para agregarlas.',
   },
   visits: {
-    count: { one: '1 visita sin registrar', other: '%{count} visitas sin registrar' },
     title: 'Visitas sin registrar',
-    explanation: 'Estuviste en estas obras sin marcar entrada. No cuentan hasta que las agregues.',
+    showAll: 'Ver las %{count} visitas',
     add: 'Agregar visita: %{visit}',
     dismiss: 'Descartar visita: %{visit}',
   },
@@ -43,8 +41,7 @@ export const period: Messages['period'] = {
     },
     chooseAnchor: 'Toca el primer día de cualquier periodo',
     chooseStart: 'Toca el primer y el último día de un periodo',
-    chooseEnd: 'Ahora toca el último día',
-    tooLong: 'Un periodo a la medida puede tener hasta %{max} días. Este tiene %{dayCount}.',
+    chooseEnd: 'Ahora toca el último día (hasta %{max} días)',
     semimonthlyHint: 'Los periodos van del 1 al 15 y del 16 al fin de mes.',
     preview: 'Tus periodos de pago',
     previous: 'Anterior',

@@ -13,6 +13,8 @@ import { createTestApp, type TestApp } from '@test/testApp';
 
 import { deleteEntry, restoreEntry, saveEntry } from './entryChanges';
 import { previewEntryDraft } from './entryDrafts';
+import { ProRequiredError } from '../billing/entitlement';
+import { listUnrecordedVisits } from '../detection/unrecordedVisits';
 import { InvalidEntryError, LockedEntryError } from '../entryWrites';
 import { getLocalization } from '../localization';
 
@@ -131,6 +133,15 @@ describe('saveEntry', () => {
     },
   );
 
+  it('requires Pro for a new break', async () => {
+    const entry = storeEntry(buildEntry('8:00', '16:00'));
+    const breaks = [buildBreak('12:00', '12:30')];
+
+    expect(() => editEntry(entry, { breaks })).toThrow(ProRequiredError);
+    await grantPro(app);
+    expect(editEntry(entry, { breaks }).breaks).toEqual(breaks);
+  });
+
   it('shortens an entry through its unpaid break after Pro has lapsed', async () => {
     await grantPro(app);
     const entry = storeEntry(
@@ -183,6 +194,29 @@ describe('deleteEntry and restoreEntry', () => {
     restoreEntry(app.context, deletedEntry!);
 
     expect(app.listEntries()).toEqual([{ ...entry, updatedAt: app.context.clock.now() }]);
+  });
+
+  it("does not list a deleted entry's visit as unrecorded", async () => {
+    const site = app.addSite();
+    const range = { start: '2027-01-06', end: '2027-01-06' };
+    for (const [time, position] of [
+      ['8:00', site],
+      ['12:00', { lat: 0, lng: 0 }],
+    ] as const) {
+      await app.waitUntilIdle();
+      app.setTime(`2027-01-06 ${time}`);
+      app.device.geofencing.moveTo(position);
+    }
+    await app.waitUntilIdle();
+    app.setTime('2027-01-06 18:00');
+    expect(listUnrecordedVisits(app.context, range)).toHaveLength(1);
+
+    deleteEntry(
+      app.context,
+      saveNewEntry(buildDraft('2027-01-06 8:00', '12:00', { siteId: site.id })).id,
+    );
+
+    expect(listUnrecordedVisits(app.context, range)).toEqual([]);
   });
 
   it('returns null for an entry that is already deleted', () => {

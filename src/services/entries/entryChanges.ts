@@ -10,8 +10,10 @@ import {
   toEntryDraft,
 } from '@/domain/entryDraft';
 
+import { assertPro } from '../billing/entitlement';
 import { commitChange } from '../commitChange';
 import type { AppContext } from '../context';
+import { markVisitsHandled } from '../detection/handledVisits';
 import { removeEntry, writeEntry } from '../entryWrites';
 
 export interface SaveEntryInput {
@@ -21,6 +23,10 @@ export interface SaveEntryInput {
   draft: EntryDraft;
   /** Ignored for a running entry. */
   status: DraftStatus;
+}
+
+function hasNewBreak({ baseDraft, draft }: SaveEntryInput): boolean {
+  return draft.breaks.some((item) => !baseDraft.breaks.some(({ id }) => id === item.id));
 }
 
 /** An entry's stored rate belongs to its site, unless both sites use the default rate. */
@@ -39,15 +45,17 @@ function getRetainedRate(
  * Stores a draft as the entry `id`, creating the entry if it does not exist. Changes made elsewhere
  * since `baseDraft`, such as a clock-out from a notification, are kept.
  *
- * @throws InvalidEntryError or LockedEntryError
+ * @throws InvalidEntryError, LockedEntryError, or ProRequiredError for a new break.
  */
 export function saveEntry(context: AppContext, input: SaveEntryInput): TimeEntry {
+  if (hasNewBreak(input)) assertPro(context);
   return commitChange(context, (db) => {
     const storedEntry = findEntry(db, input.id);
     const draft = storedEntry
       ? mergeDrafts(input.baseDraft, input.draft, toEntryDraft(storedEntry))
       : input.draft;
     const entry = applyEntryDraft(input.id, storedEntry, draft);
+    if (storedEntry) markVisitsHandled(context, storedEntry);
     return writeEntry(context, {
       ...entry,
       status: isFinished(entry) ? input.status : 'running',
@@ -64,6 +72,7 @@ export function saveEntry(context: AppContext, input: SaveEntryInput): TimeEntry
 export function deleteEntry(context: AppContext, id: string): TimeEntry | null {
   return commitChange(context, (db) => {
     const entry = findEntry(db, id);
+    if (entry) markVisitsHandled(context, entry);
     removeEntry(context, id);
     return entry;
   });

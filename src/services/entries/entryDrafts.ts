@@ -18,6 +18,11 @@ import type { AppContext } from '../context';
 import { validateEntry } from '../entryWrites';
 import { getToday, toZonedTime } from '../time';
 
+export interface NewEntryDefaults {
+  date?: LocalDate;
+  siteId?: string | null;
+}
+
 export interface DraftProblem {
   violation: EntryViolation;
   conflictingEntry: WithSite<TimeEntry> | null;
@@ -30,7 +35,7 @@ export interface DraftPreview {
   problem: DraftProblem | null;
 }
 
-export function getTimeContext({ clock }: AppContext): TimeContext {
+function getTimeContext({ clock }: AppContext): TimeContext {
   return { now: clock.now(), getOffset: clock.getUtcOffsetMinutes };
 }
 
@@ -40,10 +45,7 @@ export function getEntry({ db }: AppContext, id: string): WithSite<TimeEntry> | 
 }
 
 /** Returns a valid draft for a new entry: free times on `date` or today, at the latest site. */
-export function createEntryDraft(
-  context: AppContext,
-  defaults: { date?: LocalDate; siteId?: string | null } = {},
-): EntryDraft {
+export function createEntryDraft(context: AppContext, defaults: NewEntryDefaults = {}): EntryDraft {
   const { db, clock } = context;
   // No time is free after the start of a running entry, or in the future.
   const maxDate = findRunningEntry(db)?.date ?? getToday(clock);

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ColorDot, ListGroup, ListRow, Text } from '@/components';
+import { formatDecimalHours, formatDuration } from '@/domain/duration';
+import type { SiteTotal } from '@/domain/periodTotals';
+import { useLocalization } from '@/locales/LocalizationContext';
+import { getSiteName } from '@/locales/siteName';
+import { useTheme } from '@/theme';
+
+interface SiteTotalsProps {
+  siteTotals: SiteTotal[];
+  onSelectSite: (siteId: string | null) => void;
+}
+
+/** The period's hours per site, which are also the legend of the day bars. */
+export function SiteTotals({ siteTotals, onSelectSite }: SiteTotalsProps): ReactElement {
+  const { t } = useLocalization();
+  const { colors } = useTheme();
+  if (siteTotals.length === 0) {
+    return (
+      <Text variant="caption" tone="secondary" align="center">
+        {t('period.sheet.emptyHint')}
+      </Text>
+    );
+  }
+  return (
+    <ListGroup title={t('period.sheet.bySite')}>
+      {siteTotals.map(({ site, minutes }) => (
+        <ListRow
+          key={site?.id ?? 'noSite'}
+          leading={<ColorDot color={site?.color ?? colors.neutral} />}
+          title={getSiteName(site, t)}
+          chevron={false}
+          onPress={() => onSelectSite(site?.id ?? null)}
+          trailing={
+            <>
+              <Text tabular weight="semibold">
+                {formatDuration(minutes)}
+              </Text>
+              <Text tabular variant="caption" tone="secondary" align="right" style={styles.decimal}>
+                {formatDecimalHours(minutes)}
+              </Text>
+            </>
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns with the decimal column of the day rows.
+  decimal: { minWidth: 42 },
+});
