@@ -62,9 +62,9 @@ export const entries: Messages['entries'] = {
     rounded: 'Redondeo',
     roundedCaptions: {
       off: '%{hours} · exacto',
-      nearest: '%{hours} · a %{minutes} min',
-      up: '%{hours} · sube a %{minutes}',
-      down: '%{hours} · baja a %{minutes}',
+      nearest: '%{hours} · a\u00A0%{minutes}\u00A0min',
+      up: '%{hours} · sube\u00A0a\u00A0%{minutes}',
+      down: '%{hours} · baja\u00A0a\u00A0%{minutes}',
       submitted: '%{hours} · enviado',
     },
     site: 'Obra',

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ListRow, Stack, Text } from '@/components';
+import { Row, Text } from '@/components';
+import { PressableRow } from '@/components/lists/PressableRow';
 import { getRoundedMinutes } from '@/domain/countedTime';
 import { MINUTE_MS, SECOND_MS, toLocalDate } from '@/domain/dates';
 import { formatDuration } from '@/domain/duration';
@@ -19,7 +21,7 @@ import { formatEntryTimes } from '@/locales/entryText';
 import type { Localization } from '@/locales/localization';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { getSiteName } from '@/locales/siteName';
-import { useTheme } from '@/theme';
+import { radius, spacing, useTheme } from '@/theme';
 
 import { EntryStatusBadge } from './EntryStatusBadge';
 
@@ -49,28 +51,39 @@ export function EntryRow({ entry }: { entry: WithSite<TimeEntry> }): ReactElemen
   const settings = useSettings();
   const { colors } = useTheme();
   return (
-    <ListRow
-      title={getSiteName(entry.site, localization.t)}
-      subtitle={describeTimes(entry, localization)}
-      stripeColor={entry.site?.color ?? colors.neutral}
-      chevron={false}
-      onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
-      trailing={
-        <Stack gap="xs" align="flex-end">
-          <Text
-            tabular
-            variant="headline"
-            tone={entry.status === 'unconfirmed' ? 'secondary' : 'default'}
-          >
-            {isFinished(entry) ? (
-              formatDuration(getRoundedMinutes(entry, settings))
-            ) : (
-              <RunningDuration entry={entry} />
-            )}
+    <PressableRow onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}>
+      <Row gap="md" style={styles.row}>
+        <View style={[styles.stripe, { backgroundColor: entry.site?.color ?? colors.neutral }]} />
+        <View style={styles.labels}>
+          <Text weight="semibold" numberOfLines={2}>
+            {getSiteName(entry.site, localization.t)}
           </Text>
-          {entry.status !== 'confirmed' && <EntryStatusBadge status={entry.status} />}
-        </Stack>
-      }
-    />
+          <Row wrap style={styles.details}>
+            <Text variant="caption" tone="secondary">
+              {describeTimes(entry, localization)}
+            </Text>
+            {entry.status !== 'confirmed' && <EntryStatusBadge status={entry.status} />}
+          </Row>
+        </View>
+        <Text
+          tabular
+          variant="headline"
+          tone={entry.status === 'unconfirmed' ? 'secondary' : 'default'}
+        >
+          {isFinished(entry) ? (
+            formatDuration(getRoundedMinutes(entry, settings))
+          ) : (
+            <RunningDuration entry={entry} />
+          )}
+        </Text>
+      </Row>
+    </PressableRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  stripe: { alignSelf: 'stretch', width: 4, borderRadius: radius.pill },
+  labels: { flex: 1 },
+  details: { rowGap: spacing.xs },
+});

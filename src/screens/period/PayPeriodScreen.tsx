@@ -19,6 +19,7 @@ import { SiteTotals } from './SiteTotals';
 import { UncountedEntries } from './UncountedEntries';
 import { UnrecordedVisits } from './UnrecordedVisits';
 import { PeriodEarnings } from '../pay/PeriodEarnings';
+import { PeriodSubmissionStatus } from '../submissions/PeriodSubmissionStatus';
 
 /** Below this window height, at the default text size, only the total and the actions are pinned. */
 const MIN_REGULAR_HEIGHT = 760;
@@ -39,6 +40,7 @@ export function PayPeriodScreen({ navigation, route }: TabScreenProps<'PayPeriod
 
   const navigator = <PeriodNavigator range={range} onChange={showPeriod} />;
   const earnings = <PeriodEarnings range={range} />;
+  const submissionStatus = <PeriodSubmissionStatus range={range} />;
 
   return (
     <TabPage
@@ -54,6 +56,7 @@ export function PayPeriodScreen({ navigation, route }: TabScreenProps<'PayPeriod
       }
       footer={
         <>
+          {!isCompact && submissionStatus}
           <PeriodTotalCard minutes={sheet.totalMinutes}>
             {!isCompact && <Divider />}
             {!isCompact && earnings}
@@ -71,6 +74,7 @@ export function PayPeriodScreen({ navigation, route }: TabScreenProps<'PayPeriod
         header={
           <>
             {isCompact && navigator}
+            {isCompact && submissionStatus}
             <UncountedEntries sheet={sheet} />
             <UnrecordedVisits range={range} />
           </>
