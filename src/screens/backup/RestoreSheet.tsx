@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { Banner, Button, Sheet, useToast } from '@/components';
+import type { Backup } from '@/domain/backup/backupSchema';
+import { countBackupRecords } from '@/domain/backup/parseBackup';
+import { toLocalDate } from '@/domain/dates';
+import { useRecordCounts, useRestoreBackup } from '@/hooks/backup';
+import { useClock } from '@/hooks/time';
+import { getErrorMessage } from '@/locales/errorMessage';
+import { useLocalization } from '@/locales/LocalizationContext';
+
+import { RecordCountList } from './RecordCountList';
+
+interface RestoreSheetProps {
+  backup: Backup;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function RestoreSheet({ backup, visible, onClose }: RestoreSheetProps): ReactElement {
+  const localization = useLocalization();
+  const { t, formatDate, formatTime } = localization;
+  const { showToast } = useToast();
+  const clock = useClock();
+  const currentEntryCount = useRecordCounts().entries;
+  const restoreBackup = useRestoreBackup();
+  const createdAt = {
+    at: backup.createdAt,
+    offsetMinutes: clock.getUtcOffsetMinutes(backup.createdAt),
+  };
+
+  function handleRestored(): void {
+    onClose();
+    showToast({ message: t('backup.restored') });
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('backup.confirmTitle')}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="filled"
+          tone={currentEntryCount > 0 ? 'danger' : 'primary'}
+          label={t('backup.confirm')}
+          loading={restoreBackup.isPending}
+          onPress={() => restoreBackup.mutate(backup, { onSuccess: handleRestored })}
+        />
+      }
+    >
+      {restoreBackup.error && (
+        <Banner tone="danger" title={getErrorMessage(restoreBackup.error, localization)} />
+      )}
+      <RecordCountList
+        title={t('backup.savedAt', {
+          date: formatDate(toLocalDate(createdAt), 'monthDayYear'),
+          time: formatTime(createdAt),
+        })}
+        counts={countBackupRecords(backup)}
+      />
+      <Banner
+        tone="warning"
+        title={t('backup.replaceTitle')}
+        body={
+          currentEntryCount > 0 ? t('backup.replaceBody', { count: currentEntryCount }) : undefined
+        }
+      />
+    </Sheet>
+  );
+}
