@@ -39,6 +39,7 @@ export * from './overlays/ToastProvider';
 export * from './pages/StackPage';
 export * from './pages/TabPage';
 export * from './pages/usePageListProps';
+export * from './ProBadge';
 export * from './Row';
 export * from './SegmentedControl';
 export * from './Skeleton';

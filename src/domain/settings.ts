@@ -6,6 +6,7 @@ import { MAX_CUSTOM_PERIOD_DAYS, type PayPeriodRule, PERIOD_TYPES } from './payP
 import { ROUNDING_INCREMENTS, ROUNDING_MODES } from './rounding';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
 export const MAX_RATE_CENTS = 1_000_000_000;
 export const MAX_OT_MULTIPLIER = 10;
@@ -47,7 +48,7 @@ export const settingsSchema = z
       .regex(/^data:image\/(png|jpeg);base64,[A-Za-z0-9+/=]+$/)
       .nullable(),
     appearance: z.enum(APPEARANCES),
-    language: z.enum(['system', ...LANGUAGES]),
+    language: z.enum(LANGUAGE_PREFERENCES),
   })
   .refine(hasValidCustomPeriod, {
     path: ['periodEnd'],

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { JoinOrganizationScreen } from '@/screens/account/JoinOrganizationScreen';
+import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { BrandingScreen } from '@/screens/branding/BrandingScreen';
 import { ExportScreen } from '@/screens/documents/ExportScreen';
 import { EntryEditorScreen } from '@/screens/entries/EntryEditorScreen';
 import { OvertimeRulesScreen } from '@/screens/pay/OvertimeRulesScreen';
 import { RatesScreen } from '@/screens/pay/RatesScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { ProScreenGuard } from '@/screens/paywall/ProScreenGuard';
 import { TermsScreen } from '@/screens/paywall/TermsScreen';
 import { PayPeriodSettingsScreen } from '@/screens/period/PayPeriodSettingsScreen';
 import { RoundingSettingsScreen } from '@/screens/period/RoundingSettingsScreen';
@@ -18,7 +20,6 @@ import { ReviewQueueScreen } from '@/screens/review/ReviewQueueScreen';
 import { SubmissionDetailScreen } from '@/screens/review/SubmissionDetailScreen';
 import { PlannedShiftEditorScreen } from '@/screens/schedule/PlannedShiftEditorScreen';
 import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
-import { BackupScreen } from '@/screens/settings/BackupScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SiteEditorScreen } from '@/screens/sites/SiteEditorScreen';
 import { StatisticsScreen } from '@/screens/statistics/StatisticsScreen';
@@ -36,6 +37,10 @@ const EDITOR_OPTIONS = {
   gestureEnabled: false,
 } as const;
 
+function renderProScreen({ children }: { children: ReactElement }): ReactElement {
+  return <ProScreenGuard>{children}</ProScreenGuard>;
+}
+
 export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -46,22 +51,28 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
-      <Stack.Screen name="Rates" component={RatesScreen} />
-      <Stack.Screen name="OvertimeRules" component={OvertimeRulesScreen} />
-      <Stack.Screen name="Branding" component={BrandingScreen} />
-      <Stack.Screen name="Statistics" component={StatisticsScreen} />
-      <Stack.Screen name="Schedule" component={ScheduleScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="JoinOrganization" component={JoinOrganizationScreen} />
       <Stack.Screen name="Submissions" component={SubmissionsScreen} />
       <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
       <Stack.Screen name="SubmissionDetail" component={SubmissionDetailScreen} />
+      <Stack.Group screenLayout={renderProScreen}>
+        <Stack.Screen name="Rates" component={RatesScreen} />
+        <Stack.Screen name="OvertimeRules" component={OvertimeRulesScreen} />
+        <Stack.Screen name="Branding" component={BrandingScreen} />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        <Stack.Screen name="Schedule" component={ScheduleScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+      </Stack.Group>
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
         <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
         <Stack.Screen name="PermissionExplainer" component={PermissionExplainerScreen} />
         <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
-        <Stack.Screen name="PlannedShiftEditor" component={PlannedShiftEditorScreen} />
+        <Stack.Screen
+          name="PlannedShiftEditor"
+          component={PlannedShiftEditorScreen}
+          layout={renderProScreen}
+        />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>

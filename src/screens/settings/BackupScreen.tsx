@@ -1,3 +1,0 @@
-export function BackupScreen(): null {
-  return null;
-}
