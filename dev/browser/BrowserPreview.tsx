@@ -5,8 +5,9 @@ import { AppNavigator } from '@/navigation/AppNavigator';
 import type { NativeViews } from '@/ports/nativeViews';
 import { AppShell } from '@/shell/AppShell';
 import { createStoredCell } from '@dev/fakes/stateCell';
+import { FakeSubscriptionPage } from '@dev/panel/FakeSubscriptionPage';
 
-import { loadContext } from './browserApp';
+import { device, loadContext } from './browserApp';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDocumentPreview } from './FakeDocumentPreview';
 import { FakeNotificationBanner } from './FakeNotificationBanner';
@@ -40,6 +41,7 @@ export default function BrowserPreview(): ReactElement {
       <FakePermissionDialog />
       <FakeSystemSettings />
       <FakeShareSheet />
+      <FakeSubscriptionPage billing={device.billing} />
     </AppShell>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, Suspense } from 'react';
 import { Sheet } from '@/components';
 import { listActiveSites } from '@/db/sites';
 import { useLocalQuery } from '@/hooks/localData';
+import { BillingSection } from '@dev/panel/BillingSection';
 import { useCell } from '@dev/useCell';
 
 import { device } from '../browserApp';
@@ -35,6 +36,7 @@ export function PreviewPanel({ visible, onClose }: PreviewPanelProps): ReactElem
       </Suspense>
       <NetworkSection sites={sites} />
       <PermissionSwitches onChange={previewControls.setPermissions} />
+      <BillingSection billing={device.billing} />
     </Sheet>
   );
 }
