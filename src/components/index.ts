@@ -47,6 +47,7 @@ export * from './Stack';
 export * from './StackedBar';
 export * from './StatTile';
 export * from './TabBar';
+export * from './TapShield';
 export * from './Text';
 export * from './Touchable';
 export * from './useAnnouncement';

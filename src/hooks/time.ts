@@ -7,7 +7,7 @@ import { getToday } from '@/services/time';
 import { useAppContext } from './appContext';
 
 /** Re-reads `getValue` at each multiple of `intervalMs`, on foreground and after each change. */
-function useClockValue<Value>(intervalMs: number, getValue: (clock: Clock) => Value): Value {
+export function useClockValue<Value>(intervalMs: number, getValue: (clock: Clock) => Value): Value {
   const { clock, appState, changes } = useAppContext();
   const subscribe = useCallback(
     (notify: () => void) => {

@@ -18,7 +18,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <AppTabBar {...props} />}
     >
-      <Tab.Screen name="Today" component={TodayScreen} />
+      {/* Always mounted, because it shows the results of notification and quick actions. */}
+      <Tab.Screen name="Today" component={TodayScreen} options={{ lazy: false }} />
       <Tab.Screen name="Sites" component={SitesScreen} />
       <Tab.Screen name="Entries" component={EntriesScreen} />
       <Tab.Screen name="PayPeriod" component={PayPeriodScreen} />

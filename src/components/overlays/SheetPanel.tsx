@@ -11,6 +11,7 @@ import { radius, sizes, spacing, TRANSITION_MS, useTheme } from '@/theme';
 import { IconButton } from '../IconButton';
 import { KeyboardSafeView } from '../KeyboardSafeView';
 import { ScrollArea } from '../ScrollArea';
+import { TapShield } from '../TapShield';
 import { Text } from '../Text';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -104,7 +105,10 @@ export function SheetPanel({
       </KeyboardSafeView>
       {/* While closing, an overlay absorbs a second tap that would repeat the sheet's action. */}
       {isOpen ? (
-        <ToastOutlet edge="top" inset={insets.top} />
+        <>
+          <ToastOutlet edge="top" inset={insets.top} />
+          <TapShield />
+        </>
       ) : (
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       )}

@@ -7,6 +7,7 @@ import { darkColors, radius, spacing, ThemeProvider, useTheme } from '@/theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { TapShield } from '../TapShield';
 import { Text } from '../Text';
 
 const ICONS = {
@@ -52,6 +53,7 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
           label={t('components.dismissMessage')}
           onPress={onDismiss}
         />
+        <TapShield key={message} />
       </View>
     </ThemeProvider>
   );

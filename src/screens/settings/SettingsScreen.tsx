@@ -8,6 +8,7 @@ import { DataSection } from './DataSection';
 import { HoursSection } from './HoursSection';
 import { PaySection } from './PaySection';
 import { PhoneSection } from './PhoneSection';
+import { CrewSettingsSection } from '../account/CrewSettingsSection';
 import { RemindersOffCard } from '../permissions/RemindersOffCard';
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <RemindersOffCard />
       <HoursSection />
       <PaySection />
+      <CrewSettingsSection />
       <PhoneSection />
       <DataSection />
       <Text variant="caption" tone="secondary" align="center">
