@@ -38,7 +38,7 @@ export async function sendRequest<Data>(
 ): Promise<Data> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  // A race, because Expo's fetch does not pass an abort on to a `text()` call in progress.
+  // A race, because on Android Expo's `response.text()` never settles after an abort.
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(() => {
       reject(new ApiError({ kind: 'timeout' }));

@@ -18,13 +18,13 @@ import { useLocalization } from '@/locales/LocalizationContext';
 import type { StackScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { QueryErrorState, StaleDataBanner } from '../submissions/QueryStates';
-import { ServerList } from '../submissions/ServerList';
 import { PayrollExportRow } from './PayrollExportRow';
 import { QueueTotals } from './QueueTotals';
 import { ReviewerGate } from './ReviewerGate';
 import { ReviewerTools } from './ReviewerTools';
 import { ReviewRow } from './ReviewRow';
+import { QueryErrorState, StaleDataBanner } from '../submissions/QueryStates';
+import { ServerList } from '../submissions/ServerList';
 
 const TABS = ['pending', 'reviewed'] as const;
 const ROW_HEIGHT = 64;

@@ -7,9 +7,9 @@ import { useRemoveLogo, useShareJoinCode, useUploadLogo } from '@/hooks/organiza
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing } from '@/theme';
 
+import { PayrollExportRow } from './PayrollExportRow';
 import { ConfirmedActionRow } from '../account/ConfirmedActionRow';
 import { OrganizationLogo } from '../account/OrganizationCard';
-import { PayrollExportRow } from './PayrollExportRow';
 
 function InviteGroup(invitation: { orgName: string; joinCode: string }): ReactElement {
   const { t } = useLocalization();

@@ -10,11 +10,11 @@ import { useLocalization } from '@/locales/LocalizationContext';
 import type { StackScreenProps } from '@/navigation/routes';
 import { radius } from '@/theme';
 
-import { QueryErrorState, StaleDataBanner } from '../submissions/QueryStates';
 import { DecisionButtons } from './DecisionButtons';
 import { RejectionSheet } from './RejectionSheet';
 import { ReviewerGate } from './ReviewerGate';
 import { SubmissionSummary } from './SubmissionSummary';
+import { QueryErrorState, StaleDataBanner } from '../submissions/QueryStates';
 
 const TOTAL_CARD_HEIGHT = 172;
 const WEEK_ROWS_HEIGHT = 342;

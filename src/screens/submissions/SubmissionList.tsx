@@ -11,12 +11,12 @@ import { useLocalization } from '@/locales/LocalizationContext';
 import type { StackScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { OrganizationCard } from '../account/OrganizationCard';
 import { DetachedLocksGroup } from './DetachedLocksGroup';
 import { QueryErrorState, StaleDataBanner } from './QueryStates';
 import { ServerList } from './ServerList';
 import { SubmissionCard } from './SubmissionCard';
 import { SubmissionSheet } from './SubmissionSheet';
+import { OrganizationCard } from '../account/OrganizationCard';
 
 const CARD_HEIGHT = 64;
 

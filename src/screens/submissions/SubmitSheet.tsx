@@ -7,10 +7,10 @@ import { formatDuration } from '@/domain/duration';
 import { useSubmitPeriod } from '@/hooks/submissions';
 import { useLocalization } from '@/locales/LocalizationContext';
 
-import { InactivePlanBanner, OrganizationLogo } from '../account/OrganizationCard';
 import { DayTotalsGroup } from './DayTotalsGroup';
 import { DraftWarnings } from './DraftWarnings';
 import { WithdrawButton } from './WithdrawButton';
+import { InactivePlanBanner, OrganizationLogo } from '../account/OrganizationCard';
 
 interface SubmitSheetProps {
   visible: boolean;
