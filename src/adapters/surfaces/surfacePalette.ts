@@ -9,7 +9,7 @@ export type SurfacePalette = Record<
   HexColor
 >;
 
-function getStatusTone(shift: SurfaceShift | null): Tone {
+export function getStatusTone(shift: SurfaceShift | null): Tone {
   if (shift === null) return 'neutral';
   return shift.isOnBreak ? 'warning' : 'success';
 }
