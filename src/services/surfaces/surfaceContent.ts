@@ -7,7 +7,8 @@ import {
   type ZonedTime,
 } from '@/domain/dates';
 import { formatDecimalHours, formatDuration } from '@/domain/duration';
-import { type Break, getStartTime, getWorkedMs, type TimeEntry } from '@/domain/entry';
+import { getStartTime, getWorkedMs, type TimeEntry } from '@/domain/entry';
+import { findOpenBreak } from '@/domain/runningEntry';
 import type { WithSite } from '@/domain/site';
 import type { Localization } from '@/locales/localization';
 import { getSiteName } from '@/locales/siteName';
@@ -16,10 +17,6 @@ import type { ShiftSnapshot, SurfaceContent, SurfaceDuration } from '@/ports/shi
 export interface SurfaceData {
   countedEntries: CountedEntry[];
   runningEntry: WithSite<TimeEntry> | null;
-}
-
-function findOpenBreak(entry: TimeEntry): Break | undefined {
-  return entry.breaks.find((item) => item.end === null);
 }
 
 /** Returns `countedMinutes` plus the time worked in `runningEntry` until `at`. */
@@ -86,7 +83,7 @@ function createSurfaceContent(
     };
   }
 
-  const isOnBreak = findOpenBreak(runningEntry) !== undefined;
+  const isOnBreak = findOpenBreak(runningEntry) !== null;
   const duration = createDuration(t('surfaces.thisShift'), 0, runningEntry, time.at);
   return {
     ...dayContent,
