@@ -46,6 +46,7 @@ export type Notice =
   | ConfirmOutcome
   | EndShiftOutcome
   | { status: 'needsSite' }
+  | { status: 'alreadyRunning' }
   /** The user tapped the body of a notification. */
   | { status: 'opened' }
   | { status: 'failed'; message: string };

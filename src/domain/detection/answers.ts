@@ -1,7 +1,7 @@
 import type { DetectionEvent } from './detectionEvent';
 import { parsePromptEventId, type Prompt, type PromptTimes } from './prompt';
 import type { Timeline } from './timeline';
-import type { Visit } from './visits';
+import { listEnterIds, type Visit } from './visits';
 
 export interface PromptSelection {
   promptId: string;
@@ -39,7 +39,7 @@ export function listAnsweredEventIds(prompt: Prompt, timeline: Timeline): string
   );
   if (!visit) return [];
   if (prompt.kind === 'departure') return visit.exit ? [visit.exit.id] : [];
-  return visit.enters.map((enter) => enter.id);
+  return listEnterIds(visit);
 }
 
 export function createInferredExit(visit: Visit, id: string): DetectionEvent {

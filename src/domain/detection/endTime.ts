@@ -1,6 +1,6 @@
 import { type Timestamp, truncateToMinute } from '../dates';
 import { MAX_ENTRY_MS } from '../entryValidation';
-import { DEFAULT_SHIFT_MS } from './constants';
+import { DEFAULT_SHIFT_MS, LONG_SHIFT_MS } from './constants';
 import type { Visit } from './visits';
 
 export interface EndTime {
@@ -25,7 +25,9 @@ export function resolveEndTime(
 ): EndTime {
   if (visit?.exit) {
     const durationMs = getStoredDurationMs(start, visit.end);
-    if (durationMs > 0 && durationMs <= MAX_ENTRY_MS) {
+    // An exit that was only discovered the next morning makes a poor suggestion.
+    const maxDurationMs = visit.isEndKnown ? MAX_ENTRY_MS : LONG_SHIFT_MS;
+    if (durationMs > 0 && durationMs <= maxDurationMs) {
       return { at: visit.end, isKnown: visit.isEndKnown };
     }
   }

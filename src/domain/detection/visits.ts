@@ -127,3 +127,7 @@ export function isInvalidated(visit: Visit): boolean {
 export function isDismissed(visit: Visit): boolean {
   return isInvalidated(visit) || visit.enters.some((enter) => enter.handled);
 }
+
+export function listEnterIds(visit: Visit): string[] {
+  return visit.enters.map((enter) => enter.id);
+}

@@ -1,5 +1,7 @@
 import { setEventsHandled } from '@/db/detectionEvents';
 import { isRecordedBy, toRecordedInterval } from '@/domain/detection/recordedTime';
+import { isOpen } from '@/domain/detection/interval';
+import { listEnterIds } from '@/domain/detection/visits';
 import type { TimeEntry } from '@/domain/entry';
 
 import type { AppContext } from '../context';
@@ -11,7 +13,16 @@ export function listVisitEventIds(context: AppContext, storedEntry: TimeEntry): 
   const recorded = toRecordedInterval(storedEntry, shift?.coverageEnd ?? Infinity);
   return [...visits, ...provisionalVisits]
     .filter((visit) => isRecordedBy(visit, recorded))
-    .flatMap((visit) => visit.enters.map((enter) => enter.id));
+    .flatMap(listEnterIds);
+}
+
+/**
+ * Lists the enter events that a manual clock-in at `siteId` dismisses: those of all open visits,
+ * when the user chose none of their sites.
+ */
+export function listDeclinedEventIds(context: AppContext, siteId: string | null): string[] {
+  const openVisits = loadTimeline(context).visits.filter(isOpen);
+  return openVisits.some(({ site }) => site.id === siteId) ? [] : openVisits.flatMap(listEnterIds);
 }
 
 /**

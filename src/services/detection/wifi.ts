@@ -7,10 +7,15 @@ import type { Site } from '@/domain/site';
 import type { AppContext } from '../context';
 import { getReadingTime, recordReading } from './presence';
 
+/** A phone's keyboard changes letter case and apostrophes in a name that is typed by hand. */
+function normalizeSsid(ssid: string): string {
+  return ssid.trim().toLowerCase().replace(/[‘’]/g, "'");
+}
+
 /** When several sites list `ssid`, those that the phone is known to be at explain the network. */
 function listMatchingSites({ db, clock }: AppContext, ssid: string): Site[] {
   const sites = listSitesWithNetworks(db).filter(
-    (site) => isDetectable(site) && site.wifiSsids.includes(ssid),
+    (site) => isDetectable(site) && site.wifiSsids.map(normalizeSsid).includes(normalizeSsid(ssid)),
   );
   const insideSites = sites.filter((site) => isInside(getPresence(db, site.id), clock.now()));
   const joinedSites = sites.filter((site) => getPresence(db, site.id).wifiJoinedAt !== null);

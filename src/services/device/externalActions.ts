@@ -8,7 +8,6 @@ import type { AppContext } from '../context';
 import { listInsideSiteIds } from '../detection/presence';
 import { confirmPrompt, reportOutdated } from '../detection/promptActions';
 import { endShift, startShift } from '../shifts/clockActions';
-import { ShiftStateError } from '../shifts/shiftState';
 
 export function applyNotificationResponse(
   context: AppContext,
@@ -20,7 +19,7 @@ export function applyNotificationResponse(
 
 /** Clocks in at once when the site is not in doubt, and otherwise asks for the site picker. */
 function applyClockInShortcut(context: AppContext): Notice {
-  if (findRunningEntry(context.db)) throw new ShiftStateError('alreadyRunning');
+  if (findRunningEntry(context.db)) return { status: 'alreadyRunning' };
   const [siteId, ...otherSiteIds] = listInsideSiteIds(context);
   if (siteId && otherSiteIds.length === 0) return startShift(context, { siteId });
   if (listActiveSites(context.db).length === 0) return startShift(context, { siteId: null });

@@ -25,6 +25,8 @@ function describeProblem(notice: Notice, t: Translate): string | null {
     case 'needsTime':
     case 'needsEndTime':
       return t('notifications.needsTime');
+    case 'alreadyRunning':
+      return t('shifts.errors.alreadyRunning');
     case 'needsSite':
     case 'tooShort':
       return t(`notifications.${notice.status}`);

@@ -10,7 +10,7 @@ import type { EndShiftOutcome, NeedsEndTimeOutcome, SavedOutcome } from '@/domai
 import { getSiteName } from '@/locales/siteName';
 
 import type { AppContext } from '../context';
-import { listVisitEventIds } from '../detection/handledVisits';
+import { listDeclinedEventIds, listVisitEventIds } from '../detection/handledVisits';
 import { loadTimeline } from '../detection/prompts';
 import { getLocalization } from '../localization';
 import { toZonedTime } from '../time';
@@ -35,7 +35,8 @@ export function startShift(context: AppContext, { siteId }: SiteChoice): SavedOu
   const start = context.clock.now();
   return commitShiftChange(
     context,
-    { entries: [planNewEntry(context, { siteId, source: 'manual', start })] },
+    {
+ entries: [planNewEntry(context, { siteId, source: 'manual', start })], handledEventIds: listDeclinedEventIds(context, siteId) },
     t('shifts.saved.clockedIn', { time: formatClockTime(context, start) }),
   );
 }
