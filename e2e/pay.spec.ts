@@ -1,7 +1,8 @@
 import { buildEntry, buildRunningEntry, buildSite } from '@test/builders';
 
 import { expect, test } from './fixtures';
-import { expirePro, grantPro, openSettingsRow, pressRow, setStoreState } from './pro';
+import { expirePro, grantPro, pressRow, setStoreState } from './pro';
+import { pressSettingsRow } from './settings';
 
 const EVENING = '2027-01-08 18:00';
 
@@ -9,7 +10,7 @@ test('a 10-hour day at 30.00 with an 8-hour threshold earns 330.00', async ({ ap
   await app.open({ time: '2027-01-08 7:00' });
   await grantPro(app);
 
-  await openSettingsRow(app, 'pay.rates.title');
+  await pressSettingsRow(app, 'pay.rates.title');
   await app.pressButton('Set default rate');
   await page.getByLabel('Hourly rate').fill(' $30,00 ');
   await app.pressButton('Save rate');
@@ -72,7 +73,7 @@ for (const [scope, expectedTotal] of [
 test('a failed save keeps the typed rate', async ({ app, page }) => {
   await app.open();
   await grantPro(app);
-  await openSettingsRow(app, 'pay.rates.title');
+  await pressSettingsRow(app, 'pay.rates.title');
   await app.pressButton('Set default rate');
   await page.getByLabel('Hourly rate').fill('32.5');
   await app.setDiskFull(true);
@@ -86,7 +87,7 @@ test("a saved or discarded rate does not appear in another site's sheet", async 
   const rateField = page.getByLabel('Hourly rate');
   await app.open({ sites: ['Alder', 'Birch', 'Cedar'].map((name) => buildSite({ name })) });
   await grantPro(app);
-  await openSettingsRow(app, 'pay.rates.title');
+  await pressSettingsRow(app, 'pay.rates.title');
 
   await pressRow(app, 'Alder');
   await rateField.fill('50');
@@ -104,7 +105,7 @@ test("a saved or discarded rate does not appear in another site's sheet", async 
 test('the overtime example follows unsaved rules', async ({ app, page }) => {
   await app.open({ settings: { defaultRateCents: 2000 } });
   await grantPro(app);
-  await openSettingsRow(app, 'pay.overtime.title');
+  await pressSettingsRow(app, 'pay.overtime.title');
   await expect(app.getText('$920.00')).toBeVisible();
 
   await page.getByRole('switch', { name: 'Weekly overtime' }).click();

@@ -1,12 +1,13 @@
 import { expect, test } from './fixtures';
-import { grantPro, openSettingsRow, setStoreState } from './pro';
+import { grantPro, setStoreState } from './pro';
+import { pressSettingsRow } from './settings';
 
 const START_TRIAL = 'Start 7-day free trial';
 
 test.describe('opened from a locked control', () => {
   test.beforeEach(async ({ app }) => {
     await app.open();
-    await openSettingsRow(app, 'pay.rates.title');
+    await pressSettingsRow(app, 'pay.rates.title');
   });
 
   test('a purchase continues to the requested screen', async ({ app, page }) => {
@@ -21,7 +22,7 @@ test.describe('opened from a locked control', () => {
 
   test('closing the paywall discards the requested screen', async ({ app, page }) => {
     await app.pressButton('Close');
-    await openSettingsRow(app, 'billing.productName');
+    await pressSettingsRow(app, 'billing.productName');
     await app.pressButton(START_TRIAL);
 
     await expect(app.getText('Welcome to Pro')).toBeVisible();
@@ -81,7 +82,7 @@ test.describe('opened from a locked control', () => {
 test('prices load when the connection returns', async ({ app }) => {
   await app.open();
   await app.setOnline(false);
-  await openSettingsRow(app, 'pay.rates.title');
+  await pressSettingsRow(app, 'pay.rates.title');
   await expect(app.getText("You're offline")).toBeVisible();
 
   await app.setOnline(true);
@@ -91,7 +92,7 @@ test('prices load when the connection returns', async ({ app }) => {
 test("a subscriber reaches the store's subscription page", async ({ app }) => {
   await app.open();
   await grantPro(app);
-  await openSettingsRow(app, 'billing.productName');
+  await pressSettingsRow(app, 'billing.productName');
   await app.pressButton('Manage subscription');
 
   await expect(app.getText('Store subscriptions')).toBeVisible();

@@ -1,4 +1,3 @@
-import type { MessageKey } from '@/locales/translate';
 import type { FakePurchaseResult, FakeStoreStatus } from '@dev/fakes/billing';
 
 import type { PreviewApp } from './previewApp';
@@ -46,9 +45,4 @@ export function setStoreState(app: PreviewApp, state: StoreState) {
 /** Presses the row whose accessible name starts with `title`. Its value follows the title. */
 export function pressRow(app: PreviewApp, title: string) {
   return app.pressButton(new RegExp(`^${title}`));
-}
-
-export async function openSettingsRow(app: PreviewApp, titleKey: MessageKey) {
-  await app.openTab('settings');
-  await pressRow(app, app.t(titleKey));
 }

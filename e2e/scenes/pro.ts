@@ -3,7 +3,8 @@ import type { FakePurchaseResult } from '@dev/fakes/billing';
 import { buildEntry, buildSite } from '@test/builders';
 
 import type { OpenOptions, PreviewApp } from '../previewApp';
-import { expirePro, grantPro, openSettingsRow, pressRow, setStoreState } from '../pro';
+import { expirePro, grantPro, pressRow, setStoreState } from '../pro';
+import { pressSettingsRow } from '../settings';
 import type { Scene, Scenes } from './scene';
 
 const RATED_SITE = buildSite({ name: 'Harbor Lofts', color: '#F59E0B', rateCents: 4250 });
@@ -22,7 +23,7 @@ const UNRATED_ENTRY = buildEntry('7:00', '15:00');
 async function openPaywall(app: PreviewApp, prepareStore?: () => Promise<void>) {
   await app.open();
   await prepareStore?.();
-  await openSettingsRow(app, 'pay.rates.title');
+  await pressSettingsRow(app, 'pay.rates.title');
 }
 
 function startTrial(app: PreviewApp) {
@@ -44,7 +45,7 @@ function createPurchaseScene(purchaseResult: FakePurchaseResult, expectedKey: Me
 async function openProScreen(app: PreviewApp, titleKey: MessageKey, data?: OpenOptions) {
   await app.open(data);
   await grantPro(app);
-  await openSettingsRow(app, titleKey);
+  await pressSettingsRow(app, titleKey);
 }
 
 function createEarningsScene(data: OpenOptions): Scene {

@@ -14,12 +14,16 @@ import { PayFigures } from './PayFigures';
 
 const BAR_HEIGHT_PER_MINUTE = 0.1;
 
-function DayColumn({ day }: { day: OvertimeExample['days'][number] }): ReactElement {
+interface DayColumnProps {
+  day: OvertimeExample['days'][number];
+  barColors: { regular: string; overtime: string };
+}
+
+function DayColumn({ day, barColors }: DayColumnProps): ReactElement {
   const { t, formatDate, formatMinutes } = useLocalization();
-  const { colors } = useTheme();
   const segments = [
-    { minutes: day.overtimeMinutes, color: colors.warning },
-    { minutes: day.regularMinutes, color: colors.primary },
+    { minutes: day.overtimeMinutes, color: barColors.overtime },
+    { minutes: day.regularMinutes, color: barColors.regular },
   ].filter((segment) => segment.minutes > 0);
   const label = t('pay.overtime.exampleDay', {
     day: formatDate(day.date, 'weekdayLong'),
@@ -46,6 +50,8 @@ function DayColumn({ day }: { day: OvertimeExample['days'][number] }): ReactElem
 /** Shows what the overtime rules in `settings` make of an example workweek. */
 export function OvertimeExampleCard({ settings }: { settings: Settings }): ReactElement {
   const { t, formatMoney } = useLocalization();
+  const { colors } = useTheme();
+  const barColors = { regular: colors.primary, overtime: colors.warning };
   const { days, ...split } = buildOvertimeExample(toPayRule(settings));
   const pay = calculatePay(split, getExampleRate(settings), settings.otMultiplier);
   return (
@@ -60,11 +66,11 @@ export function OvertimeExampleCard({ settings }: { settings: Settings }): React
       </Row>
       <Row align="flex-end">
         {days.map((day) => (
-          <DayColumn key={day.date} day={day} />
+          <DayColumn key={day.date} day={day} barColors={barColors} />
         ))}
       </Row>
       <Divider />
-      <PayFigures {...split} amountCents={pay.amountCents} />
+      <PayFigures {...split} amountCents={pay.amountCents} legendColors={barColors} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Row, Stack, type StackProps, Text, type TextTone } from '@/components';
+import { ColorDot, Row, Stack, type StackProps, Text, type TextTone } from '@/components';
 import { formatDuration } from '@/domain/duration';
 import type { EarningsTotals } from '@/domain/earnings';
 import { useMoneyFormatter } from '@/hooks/earnings';
@@ -11,16 +11,26 @@ interface FigureProps {
   value: string;
   align: StackProps['align'];
   tone?: TextTone;
+  legendColor?: string;
 }
 
-type PayFiguresProps = Pick<EarningsTotals, 'regularMinutes' | 'overtimeMinutes' | 'amountCents'>;
+interface PayFiguresProps extends Pick<
+  EarningsTotals,
+  'regularMinutes' | 'overtimeMinutes' | 'amountCents'
+> {
+  /** Makes the labels the legend of a chart. */
+  legendColors?: { regular: string; overtime: string };
+}
 
-function Figure({ label, value, align, tone }: FigureProps): ReactElement {
+function Figure({ label, value, align, tone, legendColor }: FigureProps): ReactElement {
   return (
     <Stack accessible gap="none" align={align}>
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
+      <Row gap="xs">
+        {legendColor && <ColorDot color={legendColor} />}
+        <Text variant="caption" tone="secondary">
+          {label}
+        </Text>
+      </Row>
       <Text tabular variant="headline" tone={tone}>
         {value}
       </Text>
@@ -32,6 +42,7 @@ export function PayFigures({
   regularMinutes,
   overtimeMinutes,
   amountCents,
+  legendColors,
 }: PayFiguresProps): ReactElement {
   const { t } = useLocalization();
   const formatCents = useMoneyFormatter();
@@ -41,11 +52,13 @@ export function PayFigures({
         align="flex-start"
         label={t('pay.earnings.regular')}
         value={formatDuration(regularMinutes)}
+        legendColor={legendColors?.regular}
       />
       <Figure
         align="center"
         label={t('pay.earnings.overtime')}
         value={formatDuration(overtimeMinutes)}
+        legendColor={legendColors?.overtime}
       />
       <Figure
         align="flex-end"

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Text, Touchable } from '@/components';
-import { ProBadge } from '@/components/ProBadge';
+import { Icon, ProBadge, Row, Text, Touchable } from '@/components';
 import type { DateRange } from '@/domain/dates';
 import { formatDuration } from '@/domain/duration';
 import { useEarnings } from '@/hooks/earnings';

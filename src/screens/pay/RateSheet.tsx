@@ -2,18 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import {
-  Button,
-  FormTextField,
-  SegmentedControl,
-  Sheet,
-  Stack,
-  Text,
-  useConfirm,
-} from '@/components';
+import { Button, FormTextField, SegmentedControl, Sheet, Stack, Text } from '@/components';
 import { formatMoneyInput, MAX_NUMBER_INPUT_LENGTH } from '@/domain/numberInput';
 import { createRateFormSchema, type RateFormValues } from '@/domain/payForms';
 import { RATE_SCOPES, type RateChange, type RateScope } from '@/domain/rates';
+import { useConfirmDiscard } from '@/hooks/discardGuard';
 import { useSettings } from '@/hooks/settings';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { describeNumberInputError } from '@/locales/numberInputText';
@@ -61,7 +54,7 @@ export function RateSheet(props: RateSheetProps): ReactElement {
   const { owner, storedRateCents, draft, onSubmit, onClose } = props;
   const { t, formatMoney } = useLocalization();
   const { currency, defaultRateCents } = useSettings();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const {
     control,
     handleSubmit,
@@ -85,16 +78,7 @@ export function RateSheet(props: RateSheetProps): ReactElement {
       : t(`pay.rateSheet.hints.${owner}`);
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        destructive: true,
-      }));
-    if (canClose) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ListRow } from '@/components';
-import { ProBadge } from '@/components/ProBadge';
+import { ListRow, ProBadge } from '@/components';
 import type { RateChange } from '@/domain/rates';
 import { useProGate } from '@/hooks/pro';
 import { useSiteRate } from '@/hooks/rates';

@@ -11,6 +11,10 @@ const NOTICES = [
   { outcome: 'nothingToRestore', tone: 'info', icon: 'search' },
 ] as const;
 
+export function hasCheckoutNotice({ error, outcome }: Checkout): boolean {
+  return error !== null || NOTICES.some((notice) => notice.outcome === outcome);
+}
+
 export function StoreErrorBanner({ title, error }: { title: string; error: Error }): ReactElement {
   const localization = useLocalization();
   const body = getErrorMessage(error, localization);

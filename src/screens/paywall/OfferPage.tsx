@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playHaptic, StackPage, useToast } from '@/components';
 import { type Checkout, useCheckout, useProducts } from '@/hooks/billing';
@@ -8,12 +9,12 @@ import { useIsPro } from '@/hooks/pro';
 import { useLocalization } from '@/locales/LocalizationContext';
 
 import { CheckoutActions } from './CheckoutActions';
+import { hasCheckoutNotice } from './CheckoutNotice';
 import { PlanList } from './PlanList';
 import { ProFeatures, ProHeading } from './ProOverview';
 
-/** Window heights at the default text size. */
-const MIN_HEIGHT_FOR_HEADING = 780;
-const MIN_HEIGHT_FOR_FOOTER = 560;
+/** The safe-area height, at the default text size, at which a part fits along with both plans. */
+const MIN_HEIGHTS = { icon: 760, heading: 684, footer: 540 };
 
 /** Closes the paywall once Pro is active, whether by purchase, restore or a store event. */
 function useCloseOnActivation({ outcome, isPurchasing, isRestoring }: Checkout): void {
@@ -38,12 +39,16 @@ export function OfferPage(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const products = useProducts();
   const checkout = useCheckout();
   const [selectedId, setSelectedId] = useState<string>();
   useCloseOnActivation(checkout);
 
   const product = products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0];
+  const availableHeight = (height - insets.top - insets.bottom) / fontScale;
+  // A notice makes the footer taller, and would otherwise cover a plan.
+  const features = !hasCheckoutNotice(checkout) && <ProFeatures />;
   const plans = <PlanList products={products} selectedId={product?.id} onSelect={setSelectedId} />;
   const actions = (
     <CheckoutActions
@@ -53,18 +58,18 @@ export function OfferPage(): ReactElement {
     />
   );
 
-  if (height / fontScale >= MIN_HEIGHT_FOR_HEADING) {
+  if (availableHeight >= MIN_HEIGHTS.heading) {
     return (
       <StackPage onClose={navigation.goBack} footer={actions}>
-        <ProHeading title={t('billing.headline')} />
-        <ProFeatures />
+        <ProHeading title={t('billing.headline')} hasIcon={availableHeight >= MIN_HEIGHTS.icon} />
+        {features}
         {plans}
       </StackPage>
     );
   }
 
   // On a short screen the plans come first, so that both prices are visible with the button.
-  const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
+  const hasFooter = availableHeight >= MIN_HEIGHTS.footer;
   return (
     <StackPage
       title={t('billing.productName')}
@@ -72,7 +77,7 @@ export function OfferPage(): ReactElement {
       footer={hasFooter && actions}
     >
       {plans}
-      <ProFeatures />
+      {features}
       {!hasFooter && actions}
     </StackPage>
   );

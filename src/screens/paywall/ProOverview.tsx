@@ -10,11 +10,16 @@ const FEATURES = [
   { key: 'insights', icon: 'bar-chart', tone: 'primary' },
 ] as const;
 
-export function ProHeading({ title }: { title: string }): ReactElement {
+interface ProHeadingProps {
+  title: string;
+  hasIcon?: boolean;
+}
+
+export function ProHeading({ title, hasIcon = true }: ProHeadingProps): ReactElement {
   const { t } = useLocalization();
   return (
     <Stack align="center">
-      <IconTile icon="ribbon" variant="filled" size={64} />
+      {hasIcon && <IconTile icon="ribbon" variant="filled" size={64} />}
       <Stack gap="none">
         <Text role="heading" variant="title" align="center">
           {title}
