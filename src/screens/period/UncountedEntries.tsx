@@ -5,8 +5,12 @@ import { ListGroup, ListRow } from '@/components';
 import type { PeriodSheet } from '@/hooks/period';
 import { useLocalization } from '@/locales/LocalizationContext';
 
-/** Links to the entries that the period's totals leave out. */
-export function UncountedEntries({ sheet }: { sheet: PeriodSheet }): ReactElement | null {
+interface UncountedEntriesProps {
+  sheet: Pick<PeriodSheet, 'runningEntry' | 'unconfirmedEntries'>;
+}
+
+/** Links to the entries that a total leaves out. */
+export function UncountedEntries({ sheet }: UncountedEntriesProps): ReactElement | null {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const { runningEntry, unconfirmedEntries } = sheet;
