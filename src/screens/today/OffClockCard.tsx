@@ -1,0 +1,132 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Columns, Icon, IconTile, Stack, Text, Touchable } from '@/components';
+import type { Site } from '@/domain/site';
+import { useSites } from '@/hooks/sites';
+import type { TodayOverview } from '@/hooks/today';
+import { useLocalization } from '@/locales/LocalizationContext';
+import { getSiteName } from '@/locales/siteName';
+import { radius, sizes, spacing, useTheme } from '@/theme';
+
+import { OffClockStatus } from './OffClockStatus';
+import type { SiteRequest } from './useClockActions';
+
+interface OffClockCardProps {
+  overview: TodayOverview;
+  /** Leaves the room and the filled button to a prompt. */
+  isCompact: boolean;
+  requestSite: (request: SiteRequest) => void;
+  onClockIn: (site: Site | null) => void;
+  onClockInWithoutChoice: () => void;
+}
+
+interface SiteSelectorProps {
+  /** Null is the choice "No site"; undefined is no choice yet. */
+  site: Site | null | undefined;
+  caption: string | null | undefined;
+  onPress: () => void;
+}
+
+function SiteSelector({ site, caption, onPress }: SiteSelectorProps): ReactElement {
+  const { t } = useLocalization();
+  const { colors } = useTheme();
+  const name = site === undefined ? t('today.offClock.chooseSite') : getSiteName(site, t);
+  return (
+    <Touchable
+      aria-label={site === undefined ? name : t('today.offClock.siteLabel', { site: name })}
+      style={[styles.selector, { backgroundColor: colors.card, borderColor: colors.border }]}
+      onPress={onPress}
+    >
+      <IconTile icon="location" tone="neutral" color={site?.color} size={44} />
+      <Stack flex gap="none">
+        <Text variant="headline" numberOfLines={3}>
+          {name}
+        </Text>
+        {caption ? (
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {caption}
+          </Text>
+        ) : null}
+      </Stack>
+      <Icon name="chevron-down" tone="primary" />
+    </Touchable>
+  );
+}
+
+export function OffClockCard({
+  overview,
+  isCompact,
+  requestSite,
+  onClockIn,
+  onClockInWithoutChoice,
+}: OffClockCardProps): ReactElement {
+  const { t } = useLocalization();
+  const sites = useSites();
+  const { suggestion } = overview;
+  const [siteId, setSiteId] = useState<string | null | undefined>(suggestion?.site.id);
+  const site = siteId === null || sites.length === 0 ? null : sites.find(({ id }) => id === siteId);
+  const reason = siteId === suggestion?.site.id ? suggestion?.reason : undefined;
+
+  if (isCompact) {
+    // This layout names no site, so it may assume only the one that the phone is inside.
+    const isInside = suggestion?.reason === 'inside';
+    return (
+      <Card hero style={styles.compactCard}>
+        <Columns minColumnWidth={116}>
+          <OffClockStatus overview={overview} variant="headline" />
+          <Button
+            variant="tinted"
+            tone="success"
+            label={t('today.offClock.clockInNow')}
+            style={styles.compactButton}
+            onPress={isInside ? () => onClockIn(suggestion.site) : onClockInWithoutChoice}
+          />
+        </Columns>
+      </Card>
+    );
+  }
+
+  function selectSite(): void {
+    requestSite({
+      selectedSiteId: site && site.id,
+      nullOption: 'noSite',
+      onSelect: (selectedSite) => setSiteId(selectedSite?.id ?? null),
+    });
+  }
+
+  return (
+    <Card hero tone="success" gap="lg">
+      <OffClockStatus overview={overview} variant="heading" />
+      <SiteSelector
+        site={site}
+        caption={reason ? t(`today.offClock.reasons.${reason}`) : site?.clientName}
+        onPress={selectSite}
+      />
+      <Button
+        size="large"
+        tone="success"
+        icon="play"
+        label={t('today.offClock.clockIn')}
+        onPress={site === undefined ? onClockInWithoutChoice : () => onClockIn(site)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  compactCard: { paddingVertical: spacing.lg, paddingRight: spacing.lg },
+  compactButton: {
+    minHeight: sizes.largeButton,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.card,
+  },
+});

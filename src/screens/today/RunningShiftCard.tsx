@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Card, ColorDot, Icon, Row, Text, Touchable } from '@/components';
+import type { TimeEntry } from '@/domain/entry';
+import { findOpenBreak } from '@/domain/runningEntry';
+import type { WithSite } from '@/domain/site';
+import { useLocalization } from '@/locales/LocalizationContext';
+import { getSiteName } from '@/locales/siteName';
+import { spacing, useTheme } from '@/theme';
+
+import { ShiftButtons, type ShiftButtonsProps } from './ShiftButtons';
+import { ShiftSummary } from './ShiftSummary';
+import { BreakTimer, ShiftTimer } from './ShiftTimer';
+
+interface RunningShiftCardProps extends Omit<ShiftButtonsProps, 'isOnBreak'> {
+  entry: WithSite<TimeEntry>;
+  onCorrectSite: () => void;
+  onCorrectStart: () => void;
+}
+
+export function RunningShiftCard({
+  entry,
+  onCorrectSite,
+  onCorrectStart,
+  ...buttonProps
+}: RunningShiftCardProps): ReactElement {
+  const { t } = useLocalization();
+  const { colors } = useTheme();
+  const openBreak = findOpenBreak(entry);
+  const siteName = getSiteName(entry.site, t);
+  const tone = openBreak ? 'warning' : 'info';
+
+  return (
+    <Card hero tone={buttonProps.isCompact ? undefined : tone} style={styles.card}>
+      <View style={styles.status}>
+        <Row justify="space-between">
+          <Touchable
+            aria-label={t('today.running.siteLabel', { site: siteName })}
+            style={styles.site}
+            onPress={onCorrectSite}
+          >
+            <ColorDot color={entry.site?.color ?? colors.neutral} />
+            <Text variant="headline" numberOfLines={2}>
+              {siteName}
+            </Text>
+            <Icon name="chevron-down" tone="secondary" size={14} />
+          </Touchable>
+          <View style={styles.badge}>
+            {openBreak ? (
+              <Badge tone="warning" icon="pause" label={t('today.running.onBreak')} />
+            ) : (
+              <Badge tone="success" icon="ellipse" label={t('today.running.onClock')} />
+            )}
+          </View>
+        </Row>
+        <ShiftTimer entry={entry} />
+        <ShiftSummary entry={entry} onCorrectStart={onCorrectStart} />
+      </View>
+      {openBreak && <BreakTimer openBreak={openBreak} />}
+      <ShiftButtons {...buttonProps} isOnBreak={openBreak !== null} />
+    </Card>
+  );
+}
+
+// The site and the summary are touch targets taller than their text, so the space around them shrinks.
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm },
+  status: { marginBottom: -spacing.sm },
+  site: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 6,
+    paddingVertical: spacing.sm,
+  },
+  badge: { maxWidth: '50%' },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type ButtonProps, Row } from '@/components';
+import { useIsPro } from '@/hooks/pro';
+import { useLocalization } from '@/locales/LocalizationContext';
+import { spacing } from '@/theme';
+
+export interface ShiftButtonsProps {
+  isOnBreak: boolean;
+  /** Leaves the room and the filled button to a prompt. */
+  isCompact: boolean;
+  onClockOut: () => void;
+  onStartBreak: () => void;
+  onEndBreak: () => void;
+  /** Without it, there is no "Switch site" button. */
+  onSwitchSite?: () => void;
+}
+
+export function ShiftButtons({
+  isOnBreak,
+  isCompact,
+  onClockOut,
+  onStartBreak,
+  onEndBreak,
+  onSwitchSite,
+}: ShiftButtonsProps): ReactElement {
+  const { t } = useLocalization();
+  const isPro = useIsPro();
+
+  const clockOut: ButtonProps = {
+    label: t(isCompact ? 'today.running.clockOutNow' : 'today.running.clockOut'),
+    tone: 'danger',
+    icon: isCompact ? undefined : 'stop',
+    onPress: onClockOut,
+  };
+  const startBreak: ButtonProps = {
+    label: t('today.running.startBreak'),
+    'aria-label': t(isPro ? 'today.running.startBreak' : 'today.running.startBreakLocked'),
+    tone: 'warning',
+    icon: isPro ? 'cafe' : 'lock-closed',
+    onPress: onStartBreak,
+  };
+  const endBreak: ButtonProps = {
+    label: t('today.running.endBreak'),
+    tone: 'success',
+    icon: 'play',
+    onPress: onEndBreak,
+  };
+
+  const buttons = [isOnBreak ? endBreak : startBreak, clockOut];
+  if (onSwitchSite) {
+    buttons.push({
+      label: t('today.running.switchSite'),
+      icon: 'swap-horizontal',
+      onPress: onSwitchSite,
+    });
+  }
+  const mainButton = isOnBreak ? endBreak : clockOut;
+  const tintedButtons = isCompact ? buttons : buttons.filter((button) => button !== mainButton);
+
+  return (
+    <>
+      {!isCompact && <Button {...mainButton} size="large" />}
+      <Row wrap gap="md">
+        {tintedButtons.map((button) => (
+          <Button key={button.label} {...button} variant="tinted" style={styles.tintedButton} />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two to a row while their labels fit on one line, and otherwise one.
+  tintedButton: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', paddingHorizontal: spacing.none },
+});

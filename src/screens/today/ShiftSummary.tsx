@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text, Touchable } from '@/components';
+import type { TimeEntry } from '@/domain/entry';
+import { sumFinishedBreakMinutes } from '@/domain/shiftTimer';
+import { useShiftEarnings } from '@/hooks/earnings';
+import { useClockLocalization, useMinuteTick } from '@/hooks/today';
+
+interface ShiftSummaryProps {
+  entry: TimeEntry;
+  onCorrectStart: () => void;
+}
+
+/** The start, breaks and earnings of the running `entry`. The whole line is the start's button. */
+export function ShiftSummary({ entry, onCorrectStart }: ShiftSummaryProps): ReactElement {
+  const { t, formatClockTime, formatMinutes } = useClockLocalization();
+  const amount = useShiftEarnings(useMinuteTick(entry));
+  const breakMinutes = sumFinishedBreakMinutes(entry);
+
+  const details: string[] = [];
+  if (breakMinutes > 0) {
+    details.push(t('today.running.breakTotal', { duration: formatMinutes(breakMinutes) }));
+  }
+  if (amount !== null) details.push(t('today.running.earned', { amount }));
+
+  return (
+    <Touchable
+      accessibilityHint={t('today.running.startHint')}
+      style={styles.button}
+      onPress={onCorrectStart}
+    >
+      <Text variant="caption" tone="secondary" align="center" style={styles.text}>
+        {t('today.running.started')}{' '}
+        <Text tone="primary" weight="semibold">
+          {formatClockTime(entry.start)}
+        </Text>
+        {/* No-break spaces make a line wrap between details, never inside one. */}
+        {details.map((detail) => ` · ${detail.replaceAll(' ', '\u00A0')}`).join('')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center' },
+  text: { fontSize: 15 },
+});
