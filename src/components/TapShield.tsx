@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** The longest interval between the two taps of an accidental double tap. */
-export const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 350;
 
 /**
  * Covers its parent for `DOUBLE_TAP_MS` after mounting, so that the second tap of a double tap
