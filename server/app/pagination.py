@@ -18,7 +18,7 @@ class PageQuery(ApiModel):
     cursor: Annotated[
         str | None, Field(max_length=200, description="`nextCursor` of the previous page.")
     ] = None
-    limit: Annotated[int, Field(ge=1, le=100)] = 50
+    limit: Annotated[int, Field(ge=1, le=100)] = 25
 
 
 def decode_cursor(cursor: str, key_adapter: TypeAdapter[KeyT]) -> KeyT:

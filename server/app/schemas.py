@@ -39,6 +39,13 @@ def reject_control_characters(value: str) -> str:
     return value
 
 
+def normalize_email(value: str) -> str:
+    # A mail header would decode an RFC 2047 encoded word into other addresses or line breaks.
+    if "=?" in value:
+        raise ValueError("must not contain an encoded word")
+    return value.lower()
+
+
 def validate_date_bounds(value: date) -> date:
     if not MIN_DATE <= value <= MAX_DATE:
         raise ValueError(f"must be between {MIN_DATE} and {MAX_DATE}")
@@ -47,7 +54,7 @@ def validate_date_bounds(value: date) -> date:
 
 CalendarDate = Annotated[date, AfterValidator(validate_date_bounds)]
 EmailAddress = Annotated[
-    EmailStr, AfterValidator(str.lower), StringConstraints(max_length=MAX_EMAIL_LENGTH)
+    EmailStr, AfterValidator(normalize_email), StringConstraints(max_length=MAX_EMAIL_LENGTH)
 ]
 Name = Annotated[
     str,

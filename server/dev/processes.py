@@ -63,10 +63,10 @@ def is_healthy(process: subprocess.Popen[bytes], port: int) -> bool:
 
 @contextmanager
 def run_server(
-    module: str, database_url: URL, port: int, **variables: str
+    arguments: list[str], database_url: URL, port: int, **variables: str
 ) -> Iterator[subprocess.Popen[bytes]]:
     with run_module(
-        [module], database_url, SERVER_HOST="127.0.0.1", SERVER_PORT=str(port), **variables
+        arguments, database_url, SERVER_HOST="127.0.0.1", SERVER_PORT=str(port), **variables
     ) as process:
         wait_until(lambda: is_healthy(process, port))
         yield process

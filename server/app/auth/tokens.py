@@ -13,7 +13,7 @@ from app.organizations.models import Organization
 
 ALGORITHM = "HS256"
 
-# Built once, because every request runs it and building costs more than executing.
+# Built once, because every request runs it.
 CALLER_QUERY = (
     select(
         AuthSession.account_id,
@@ -42,7 +42,7 @@ def authenticate_token(context: AppContext, token: str) -> Caller | None:
         return None
     with context.session_factory() as session:
         parameters = {"session_id": session_id, "now": context.get_now()}
-        row = session.execute(CALLER_QUERY, parameters).one_or_none()
+        row = session.connection().execute(CALLER_QUERY, parameters).one_or_none()
     if row is None:
         return None
     account_id, organization_id, organization_name, role, plan_status = row

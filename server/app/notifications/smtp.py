@@ -22,7 +22,6 @@ def deliver_email(settings: SmtpSettings, email: Email) -> None:
     try:
         aiosmtplib.send_sync(
             message,
-            # Explicit, because parsing the To header could decode it into another address.
             recipients=[email.recipient],
             hostname=settings.smtp_host,
             port=settings.smtp_port,

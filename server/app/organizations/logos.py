@@ -21,17 +21,17 @@ STORED_SIZE = (512, 512)
 
 def convert_to_png(content: bytes) -> bytes:
     """Re-encode an upload, which validates it and drops metadata such as a photo's location."""
+    output = BytesIO()
     try:
         with Image.open(BytesIO(content), formats=["PNG", "JPEG"]) as source:
             if source.width * source.height > MAX_SOURCE_PIXELS:
                 raise ApiError(ErrorCode.INVALID_IMAGE)
             image = ImageOps.exif_transpose(source).convert("RGBA")
+        image.thumbnail(STORED_SIZE)
+        image.info.clear()
+        image.save(output, "PNG")
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
         raise ApiError(ErrorCode.INVALID_IMAGE) from None
-    image.thumbnail(STORED_SIZE)
-    image.info.clear()
-    output = BytesIO()
-    image.save(output, "PNG")
     return output.getvalue()
 
 

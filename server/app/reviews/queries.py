@@ -73,7 +73,7 @@ def get_queue(session: Session, reviewer: Membership, page: PageQuery) -> QueueP
         .where(*is_queued)
         .order_by(*sort_key)
         .limit(page.limit + 1)
-        .options(contains_eager(Submission.account), selectinload(Submission.days))
+        .options(contains_eager(Submission.account))
     )
     if page.cursor:
         # The cursor omits the name, because URLs end up in access logs.
@@ -110,7 +110,7 @@ def get_history(session: Session, reviewer: Membership, page: PageQuery) -> Revi
         )
         .order_by(Submission.decided_at.desc(), Submission.row_id.desc())
         .limit(page.limit + 1)
-        .options(selectinload(Submission.account), selectinload(Submission.days))
+        .options(selectinload(Submission.account))
     )
     if page.cursor:
         decided_at, row_id = decode_cursor(page.cursor, HISTORY_CURSOR)

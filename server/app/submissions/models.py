@@ -2,8 +2,8 @@ import datetime as dt
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger, String
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import JSON, BigInteger, ForeignKey, Index, SmallInteger, String, func, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from app.accounts.models import Account
 from app.database import Base
@@ -62,7 +62,15 @@ class Submission(Base):
     account: Mapped[Account] = relationship(foreign_keys=account_id)
     reviewer: Mapped[Account | None] = relationship(foreign_keys=reviewer_id)
     days: Mapped[list[SubmissionDay]] = relationship(
-        order_by=SubmissionDay.date, cascade="all, delete-orphan", passive_deletes=True
+        cascade="all, delete-orphan", passive_deletes=True
+    )
+    # Reads use this aggregate: loading `days` would spend most of a page's time on day objects.
+    minutes_by_date: Mapped[dict[str, int]] = column_property(
+        select(func.json_objectagg(SubmissionDay.date, SubmissionDay.minutes, type_=JSON))
+        .where(SubmissionDay.submission_row_id == row_id)
+        .correlate_except(SubmissionDay)
+        .scalar_subquery(),
+        expire_on_flush=False,
     )
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session
 
 from app.pagination import PageQuery, decode_cursor, split_page
 from app.submissions.models import Submission, SubmissionTombstone
@@ -26,7 +26,6 @@ def list_submissions(session: Session, account_id: UUID, page: PageQuery) -> Sub
         .where(Submission.account_id == account_id)
         .order_by(Submission.period_end.desc(), Submission.row_id.desc())
         .limit(page.limit + 1)
-        .options(selectinload(Submission.days))
     )
     if page.cursor:
         period_end, row_id = decode_cursor(page.cursor, LIST_CURSOR)

@@ -4,6 +4,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, StrictInt, model_validator
+from typing_extensions import TypedDict
 
 from app.schemas import ApiModel, CalendarDate
 from app.submissions.models import Submission, SubmissionStatus
@@ -18,8 +19,9 @@ def validate_period(start: dt.date, end: dt.date) -> None:
         raise ValueError(f"the period {start} to {end} must span 1 to {MAX_PERIOD_DAYS} days")
 
 
-class DayTotal(ApiModel):
-    date: CalendarDate
+# Not a model: a page holds hundreds of these, and dictionaries validate several times faster.
+class DayTotal(TypedDict):
+    date: dt.date
     minutes: Annotated[StrictInt, Field(ge=0, le=MAX_DAY_MINUTES)]
 
 
@@ -37,12 +39,12 @@ class SubmissionCreate(ApiModel):
     @model_validator(mode="after")
     def validate_days(self) -> Self:
         validate_period(self.period_start, self.period_end)
-        self.days.sort(key=lambda day: day.date)
-        if len({day.date for day in self.days}) != len(self.days):
+        self.days.sort(key=lambda day: day["date"])
+        if len({day["date"] for day in self.days}) != len(self.days):
             raise ValueError("days must have unique dates")
-        if self.days[0].date < self.period_start or self.days[-1].date > self.period_end:
+        if self.days[0]["date"] < self.period_start or self.days[-1]["date"] > self.period_end:
             raise ValueError("days must lie between periodStart and periodEnd")
-        day_minutes = sum(day.minutes for day in self.days)
+        day_minutes = sum(day["minutes"] for day in self.days)
         if day_minutes != self.total_minutes:
             raise ValueError(f"totalMinutes is {self.total_minutes} but days sum to {day_minutes}")
         return self
@@ -74,7 +76,10 @@ def serialize_submission(submission: Submission) -> SubmissionResponse:
         user_id=submission.account_id,
         period_start=submission.period_start,
         period_end=submission.period_end,
-        days=[DayTotal(date=day.date, minutes=day.minutes) for day in submission.days],
+        days=[
+            {"date": dt.date.fromisoformat(date), "minutes": minutes}
+            for date, minutes in sorted(submission.minutes_by_date.items())
+        ],
         total_minutes=submission.total_minutes,
         status=submission.status,
         comment=submission.comment,

@@ -6,7 +6,7 @@ from sqlalchemy import Exists, bindparam, exists, insert, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from app.accounts.service import lock_account
+from app.accounts.models import Account
 from app.auth.caller import Caller
 from app.errors import ApiError, ErrorCode
 from app.submissions.models import (
@@ -34,7 +34,14 @@ def build_overlap_check(status: SubmissionStatus) -> Exists:
     )
 
 
-# All four checks share one prebuilt statement, because each round trip lowers throughput.
+# Statements are prebuilt and the checks share one, because this route takes the peak load.
+ACCOUNT_LOCK_QUERY = (
+    select(Account.id, Account.organization_id)
+    .where(Account.id == bindparam("account_id"))
+    .with_for_update()
+)
+SUBMISSION_INSERT = insert(Submission)
+DAY_INSERT = insert(SubmissionDay)
 CHECKS_QUERY = select(
     exists().where(Submission.id == bindparam("id")).label("is_stored"),
     exists()
@@ -52,7 +59,10 @@ def submit_period(
     session: Session, caller: Caller, body: SubmissionCreate, now: datetime
 ) -> tuple[SubmissionResponse, bool]:
     """Store `body` unless it is a replay. Return the submission and whether it is new."""
-    account = lock_account(session, caller.account_id)
+    connection = session.connection()
+    account = connection.execute(ACCOUNT_LOCK_QUERY, {"account_id": caller.account_id}).first()
+    if account is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
     parameters = {
         "id": body.id,
         "account_id": account.id,
@@ -62,7 +72,7 @@ def submit_period(
         # No overlapping period ends later, so this bounds the index range.
         "max_period_end": body.period_end + timedelta(days=MAX_PERIOD_DAYS),
     }
-    checks = session.execute(CHECKS_QUERY, parameters).one()
+    checks = connection.execute(CHECKS_QUERY, parameters).one()
 
     # A replay precedes the permission checks: refusing it would make the client unlock hours
     # that the server holds.
@@ -128,14 +138,10 @@ def insert_submission(session: Session, submission: SubmissionResponse) -> None:
         "submitted_at": submission.submitted_at,
     }
     try:
-        row_id = connection.execute(insert(Submission), values).lastrowid
+        row_id = connection.execute(SUBMISSION_INSERT, values).lastrowid
     except IntegrityError:
         # The account lock does not exclude another account that inserts the same id.
         raise ApiError(ErrorCode.SUBMISSION_ID_CONFLICT) from None
     connection.execute(
-        insert(SubmissionDay),
-        [
-            {"submission_row_id": row_id, "date": day.date, "minutes": day.minutes}
-            for day in submission.days
-        ],
+        DAY_INSERT, [{"submission_row_id": row_id, **day} for day in submission.days]
     )
