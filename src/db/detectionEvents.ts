@@ -9,30 +9,51 @@ import {
 import type { Site } from '@/domain/site';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { detectionEvents } from './schema/detection';
 import { sites } from './schema/sites';
 
 // Events of the same millisecond keep the order in which they were received.
 const insertionOrder = sql`${detectionEvents}.rowid`;
 
+const isInTimeRange = between(detectionEvents.at, sql.placeholder('from'), sql.placeholder('to'));
+
+const getEventQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(detectionEvents)
+    .where(eq(detectionEvents.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+const getEventRangeQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(detectionEvents)
+    .where(isInTimeRange)
+    .orderBy(detectionEvents.at, insertionOrder)
+    .prepare(),
+);
+
+const getEventSitesQuery = definePreparedQuery((db) => {
+  const siteIds = db
+    .select({ id: detectionEvents.siteId })
+    .from(detectionEvents)
+    .where(isInTimeRange);
+  return db.select().from(sites).where(inArray(sites.id, siteIds)).prepare();
+});
+
 export function findEvent(db: Database, id: string | null): DetectionEvent | null {
-  if (id === null) return null;
-  return db.select().from(detectionEvents).where(eq(detectionEvents.id, id)).get() ?? null;
+  return getEventQuery(db).get({ id }) ?? null;
 }
 
 /** Lists the events from `from` to `to`, both inclusive, in time order. */
 export function listEventsBetween(db: Database, from: Timestamp, to: Timestamp): DetectionEvent[] {
-  return db
-    .select()
-    .from(detectionEvents)
-    .where(between(detectionEvents.at, from, to))
-    .orderBy(detectionEvents.at, insertionOrder)
-    .all();
+  return getEventRangeQuery(db).all({ from, to });
 }
 
-export function listSitesOfEvents(db: Database, events: DetectionEvent[]): Site[] {
-  const siteIds = [...new Set(events.map((event) => event.siteId))];
-  return db.select().from(sites).where(inArray(sites.id, siteIds)).all();
+export function listSitesWithEventsBetween(db: Database, from: Timestamp, to: Timestamp): Site[] {
+  return getEventSitesQuery(db).all({ from, to });
 }
 
 /** Lists the latest events that the phone reported for sites that still exist, newest first. */
@@ -59,14 +80,4 @@ export function setEventsHandled(db: Database, ids: string[], handled: boolean):
 
 export function deleteEventsBefore(db: Database, cutoff: Timestamp): void {
   db.delete(detectionEvents).where(lt(detectionEvents.at, cutoff)).run();
-}
-
-export function hasEventsBefore(db: Database, cutoff: Timestamp): boolean {
-  const row = db
-    .select()
-    .from(detectionEvents)
-    .where(lt(detectionEvents.at, cutoff))
-    .limit(1)
-    .get();
-  return row !== undefined;
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Timestamp } from '@/domain/dates';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { notificationRecords } from './schema/detection';
 
 /** What the app has told the system about one subject. The system forgets a swiped notification. */
@@ -15,8 +16,12 @@ export interface NotificationRecord {
   updatedAt: Timestamp;
 }
 
+const getRecordsQuery = definePreparedQuery((db) =>
+  db.select().from(notificationRecords).prepare(),
+);
+
 export function listNotificationRecords(db: Database): NotificationRecord[] {
-  return db.select().from(notificationRecords).all();
+  return getRecordsQuery(db).all();
 }
 
 export function saveNotificationRecord(db: Database, record: NotificationRecord): void {

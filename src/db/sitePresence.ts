@@ -4,16 +4,19 @@ import { createOutsidePresence, isSamePresence, type Presence } from '@/domain/d
 import type { Site } from '@/domain/site';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { sitePresence } from './schema/detection';
 import { sites } from './schema/sites';
 
+const getPresencesQuery = definePreparedQuery((db) => db.select().from(sitePresence).prepare());
+
 /** Lists the presence of every site that the phone is not simply outside of. */
 export function listPresences(db: Database): Presence[] {
-  return db.select().from(sitePresence).all();
+  return getPresencesQuery(db).all();
 }
 
 export function getPresence(db: Database, siteId: string): Presence {
-  const row = db.select().from(sitePresence).where(eq(sitePresence.siteId, siteId)).get();
+  const row = listPresences(db).find((presence) => presence.siteId === siteId);
   return row ?? createOutsidePresence(siteId);
 }
 

@@ -1,7 +1,7 @@
 import type { Database } from '@/db/database';
 import { insertEvent, listLatestDeviceEvents } from '@/db/detectionEvents';
 import { getPresence, listPresences, savePresence } from '@/db/sitePresence';
-import { attachSites } from '@/db/sites';
+import { attachSites, findSite } from '@/db/sites';
 import type { Timestamp } from '@/domain/dates';
 import { REPLAY_WINDOW_MS } from '@/domain/detection/constants';
 import { isDetectable, type RecentEvent } from '@/domain/detection/detectionEvent';
@@ -34,37 +34,35 @@ export function getReadingTime({ deviceSync }: AppContext, receivedAt: Timestamp
 
 /** The phone cannot be at two distant sites, so its next enter event there is a real arrival. */
 function expireDistantPresences(db: Database, enteredSite: Site): void {
-  for (const { site, ...presence } of attachSites(db, listPresences(db))) {
+  for (const presence of listPresences(db)) {
+    const site = findSite(db, presence.siteId);
     if (site && areDistant(site, enteredSite)) savePresence(db, { ...presence, enteredAt: null });
   }
 }
 
-/** Stores one reading of `site`. A replay costs one primary-key lookup and writes nothing. */
+/** Stores one reading of a site. A replay costs one read of a tiny table and writes nothing. */
 export function recordReading(
   context: AppContext,
-  site: Site,
+  siteId: string,
   reading: Reading,
   time: ReadingTime,
 ): void {
-  if (!isDetectable(site)) return;
-  const storedPresence = getPresence(context.db, site.id);
+  const storedPresence = getPresence(context.db, siteId);
   const { presence, event } = applyReading(storedPresence, reading, time.at);
-  if (event) {
-    commitChange(context, (db) => {
-      if (event.kind === 'enter') expireDistantPresences(db, site);
-      savePresence(db, presence);
-      insertEvent(db, {
-        ...event,
-        ...time,
-        id: context.createId(),
-        siteId: site.id,
-        handled: false,
-      });
-    });
-  } else if (!isSamePresence(presence, storedPresence)) {
+  if (isSamePresence(presence, storedPresence)) return;
+  const site = findSite(context.db, siteId);
+  if (!site || !isDetectable(site)) return;
+
+  if (!event) {
     // Nothing visible depends on this write, so it does not emit a change.
     savePresence(context.db, presence);
+    return;
   }
+  commitChange(context, (db) => {
+    if (event.kind === 'enter') expireDistantPresences(context.db, site);
+    savePresence(db, presence);
+    insertEvent(db, { ...event, ...time, id: context.createId(), siteId, handled: false });
+  });
 }
 
 /**

@@ -1,4 +1,4 @@
-import { listEventsBetween, listSitesOfEvents } from '@/db/detectionEvents';
+import { listEventsBetween, listSitesWithEventsBetween } from '@/db/detectionEvents';
 import { findRunningEntry, listFinishedEntriesBetween } from '@/db/entries';
 import type { Timestamp } from '@/domain/dates';
 import { PRESENCE_TTL_MS } from '@/domain/detection/constants';
@@ -23,7 +23,7 @@ export function loadDetectionInput({ db, clock }: AppContext, since?: Timestamp)
   const events = listEventsBetween(db, from, now);
   const entries = events[0] ? listFinishedEntriesBetween(db, events[0].at, null) : [];
   if (runningEntry) entries.push(runningEntry);
-  return { events, entries, sites: listSitesOfEvents(db, events), now };
+  return { events, entries, sites: listSitesWithEventsBetween(db, from, now), now };
 }
 
 export function loadTimeline(context: AppContext, since?: Timestamp): Timeline {

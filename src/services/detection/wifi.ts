@@ -1,5 +1,4 @@
 import { getPresence, listPresences, listSitesWithNetworks } from '@/db/sitePresence';
-import { findSite } from '@/db/sites';
 import { isDetectable } from '@/domain/detection/detectionEvent';
 import { isInside } from '@/domain/detection/presence';
 import type { Site } from '@/domain/site';
@@ -34,8 +33,7 @@ export async function checkWifi(
 
   for (const { siteId, wifiJoinedAt } of listPresences(context.db)) {
     if (wifiJoinedAt === null || matchingSites.some(({ id }) => id === siteId)) continue;
-    const site = findSite(context.db, siteId);
-    if (site) recordReading(context, site, 'offWifi', time);
+    recordReading(context, siteId, 'offWifi', time);
   }
-  for (const site of matchingSites) recordReading(context, site, 'onWifi', time);
+  for (const site of matchingSites) recordReading(context, site.id, 'onWifi', time);
 }

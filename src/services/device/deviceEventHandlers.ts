@@ -1,4 +1,3 @@
-import { findSite } from '@/db/sites';
 import { SECOND_MS, type Timestamp } from '@/domain/dates';
 import { REFRESH_REGION_ID } from '@/domain/detection/regions';
 import type { Notice } from '@/domain/shiftOutcome';
@@ -22,9 +21,8 @@ function applyRegionEvent(context: AppContext, event: RegionEvent, receivedAt: T
     void syncDeviceState(context);
     return;
   }
-  const site = findSite(context.db, event.regionId);
   const reading = event.kind === 'enter' ? 'insideRegion' : 'outsideRegion';
-  if (site) recordReading(context, site, reading, getReadingTime(context, receivedAt));
+  recordReading(context, event.regionId, reading, getReadingTime(context, receivedAt));
 }
 
 async function handleRegionEvent(
