@@ -92,7 +92,9 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           permissionTexts.en.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested or shown. expo-location links Core Motion, so App Store Connect rejects
+        // an upload without this text (ITMS-90683).
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,

@@ -85,6 +85,10 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     libraryDirectories.some((directory) => directory.includes('store-billing')),
     'modules/store-billing is not linked on Android',
   );
+  assert.ok(
+    !libraryDirectories.some((directory) => directory.includes('expo-widgets')),
+    'expo-widgets is linked on Android, where it duplicates the WorkManager classes',
+  );
   const libraryManifests = await Promise.all(
     libraryDirectories
       .filter((directory) => existsSync(path.join(directory, MANIFEST_PATH)))
