@@ -4,10 +4,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import { ListGroup, ListRow, Sheet } from '@/components';
 import { useServiceMutation } from '@/hooks/localData';
 import { spacing, useTheme } from '@/theme';
+import { PushSection } from '@dev/crew/PushSection';
 import { BillingSection } from '@dev/panel/BillingSection';
 import { loadSampleData } from '@dev/sampleData';
 
-import { billing } from './phoneApp';
+import { billing, crewDependencies } from './phoneApp';
 
 /** The dev panel on a phone. Its handle lies in the page's right margin. */
 export function PhonePanel(): ReactElement {
@@ -32,6 +33,7 @@ export function PhonePanel(): ReactElement {
           />
         </ListGroup>
         <BillingSection billing={billing} />
+        <PushSection push={crewDependencies.push} />
       </Sheet>
     </>
   );

@@ -3,7 +3,9 @@ import { type ReactElement, Suspense } from 'react';
 import { Sheet } from '@/components';
 import { listActiveSites } from '@/db/sites';
 import { useLocalQuery } from '@/hooks/localData';
+import { PushSection } from '@dev/crew/PushSection';
 import { BillingSection } from '@dev/panel/BillingSection';
+import { SnapshotSection } from '@dev/panel/SnapshotSection';
 import { useCell } from '@dev/useCell';
 
 import { device } from '../browserApp';
@@ -37,6 +39,8 @@ export function PreviewPanel({ visible, onClose }: PreviewPanelProps): ReactElem
       <NetworkSection sites={sites} />
       <PermissionSwitches onChange={previewControls.setPermissions} />
       <BillingSection billing={device.billing} />
+      <PushSection push={device.push} />
+      <SnapshotSection device={device} />
     </Sheet>
   );
 }
