@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gt, gte, isNull, lt, lte, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gt, gte, isNull, lt, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { DateRange, LocalDate, Timestamp } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/entry';
@@ -6,35 +6,62 @@ import type { EntryFilter } from '@/domain/entryList';
 import { MAX_ENTRY_MS } from '@/domain/entryValidation';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { breaks, entries } from './schema/entries';
 
 const breakColumns = { id: breaks.id, start: breaks.start, end: breaks.end, unpaid: breaks.unpaid };
 
-/** Lists the entries that match `condition` with their breaks, in order of `start`. */
-export function listEntriesWhere(db: Database, condition: SQL | undefined): TimeEntry[] {
-  const rows = db
+type EntryQuery = (params?: Record<string, unknown>) => TimeEntry[];
+
+function prepareEntryQuery(db: Database, condition: SQL | undefined): EntryQuery {
+  const query = db
     .select({ entryRow: entries, breakRow: breakColumns })
     .from(entries)
     .leftJoin(breaks, eq(breaks.entryId, entries.id))
     .where(condition)
     .orderBy(breaks.start)
-    .all();
-  const entriesById = new Map<string, TimeEntry>();
-  for (const { entryRow, breakRow } of rows) {
-    const entry = entriesById.get(entryRow.id) ?? { ...entryRow, breaks: [] };
-    if (breakRow) entry.breaks.push(breakRow);
-    entriesById.set(entry.id, entry);
-  }
-  // Sorted here because ORDER BY start makes SQLite scan that index instead of using `condition`'s.
-  return [...entriesById.values()].sort((a, b) => a.start - b.start);
+    .prepare();
+  return (params) => {
+    const entriesById = new Map<string, TimeEntry>();
+    for (const { entryRow, breakRow } of query.all(params)) {
+      const entry = entriesById.get(entryRow.id) ?? { ...entryRow, breaks: [] };
+      if (breakRow) entry.breaks.push(breakRow);
+      entriesById.set(entry.id, entry);
+    }
+    // Sorted here because ORDER BY start makes SQLite scan that index instead of `condition`'s.
+    return [...entriesById.values()].sort((a, b) => a.start - b.start);
+  };
+}
+
+const getEntryQuery = definePreparedQuery((db) =>
+  prepareEntryQuery(db, eq(entries.id, sql.placeholder('id'))),
+);
+
+const getRunningQuery = definePreparedQuery((db) => prepareEntryQuery(db, isNull(entries.end)));
+
+const getTimeRangeQuery = definePreparedQuery((db) =>
+  prepareEntryQuery(
+    db,
+    and(
+      // Implied by the next condition; it bounds the index range.
+      gte(entries.start, sql.placeholder('minStart')),
+      gt(entries.end, sql.placeholder('from')),
+      lt(entries.start, sql.placeholder('to')),
+    ),
+  ),
+);
+
+/** Lists the entries that match `condition` with their breaks, in order of `start`. */
+export function listEntriesWhere(db: Database, condition: SQL | undefined): TimeEntry[] {
+  return prepareEntryQuery(db, condition)();
 }
 
 export function findEntry(db: Database, id: string): TimeEntry | null {
-  return listEntriesWhere(db, eq(entries.id, id))[0] ?? null;
+  return getEntryQuery(db)({ id })[0] ?? null;
 }
 
 export function findRunningEntry(db: Database): TimeEntry | null {
-  return listEntriesWhere(db, isNull(entries.end))[0] ?? null;
+  return getRunningQuery(db)()[0] ?? null;
 }
 
 /** Lists the entries that count toward a date in `range`, whatever their status. */
@@ -48,15 +75,8 @@ export function listFinishedEntriesBetween(
   from: Timestamp,
   to: Timestamp | null,
 ): TimeEntry[] {
-  return listEntriesWhere(
-    db,
-    and(
-      // Implied by the next condition; it bounds the index range.
-      gte(entries.start, from - MAX_ENTRY_MS),
-      gt(entries.end, from),
-      to === null ? undefined : lt(entries.start, to),
-    ),
-  );
+  const minStart = from - MAX_ENTRY_MS;
+  return getTimeRangeQuery(db)({ minStart, from, to: to ?? Number.MAX_SAFE_INTEGER });
 }
 
 /** Lists the finished entries that overlap `from` to `to`, then the running entry if there is one. */
