@@ -20,7 +20,7 @@ export default defineConfig({
     timezoneId: TEST_TIME_ZONE,
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     screenshot: 'only-on-failure',
   },
   projects: [
