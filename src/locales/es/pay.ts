@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const pay: Messages['pay'] = {
   earnings: {
     regular: 'Normales',
-    overtime: 'Horas extra',
+    overtime: 'Extra',
     amount: 'Ganancias',
     locked: 'Horas extra y ganancias',
     unrated: '%{duration} sin tarifa.',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ColorDot, Row, Stack, type StackProps, Text, type TextTone } from '@/components';
 import { formatDuration } from '@/domain/duration';
@@ -24,7 +25,7 @@ interface PayFiguresProps extends Pick<
 
 function Figure({ label, value, align, tone, legendColor }: FigureProps): ReactElement {
   return (
-    <Stack accessible gap="none" align={align}>
+    <Stack accessible gap="none" align={align} style={styles.figure}>
       <Row gap="xs">
         {legendColor && <ColorDot color={legendColor} />}
         <Text variant="caption" tone="secondary">
@@ -69,3 +70,8 @@ export function PayFigures({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a figure at its edge when large text wraps it onto a row of its own.
+  figure: { flexGrow: 1 },
+});

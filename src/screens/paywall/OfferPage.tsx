@@ -47,8 +47,6 @@ export function OfferPage(): ReactElement {
 
   const product = products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0];
   const availableHeight = (height - insets.top - insets.bottom) / fontScale;
-  // A notice makes the footer taller, and would otherwise cover a plan.
-  const features = !hasCheckoutNotice(checkout) && <ProFeatures />;
   const plans = <PlanList products={products} selectedId={product?.id} onSelect={setSelectedId} />;
   const actions = (
     <CheckoutActions
@@ -58,26 +56,23 @@ export function OfferPage(): ReactElement {
     />
   );
 
-  if (availableHeight >= MIN_HEIGHTS.heading) {
-    return (
-      <StackPage onClose={navigation.goBack} footer={actions}>
-        <ProHeading title={t('billing.headline')} hasIcon={availableHeight >= MIN_HEIGHTS.icon} />
-        {features}
-        {plans}
-      </StackPage>
-    );
-  }
-
-  // On a short screen the plans come first, so that both prices are visible with the button.
+  const hasHeading = availableHeight >= MIN_HEIGHTS.heading;
   const hasFooter = availableHeight >= MIN_HEIGHTS.footer;
+  // On a short screen, or when a notice makes it taller, the footer would cover a plan.
+  const arePlansFirst = !hasHeading || hasCheckoutNotice(checkout);
+
   return (
     <StackPage
-      title={t('billing.productName')}
+      title={hasHeading ? undefined : t('billing.productName')}
       onClose={navigation.goBack}
       footer={hasFooter && actions}
     >
-      {plans}
-      {features}
+      {hasHeading && (
+        <ProHeading title={t('billing.headline')} hasIcon={availableHeight >= MIN_HEIGHTS.icon} />
+      )}
+      {arePlansFirst && plans}
+      <ProFeatures />
+      {!arePlansFirst && plans}
       {!hasFooter && actions}
     </StackPage>
   );

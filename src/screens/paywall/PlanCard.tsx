@@ -6,7 +6,7 @@ import type { Product } from '@/domain/billing';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing, useTheme } from '@/theme';
 
-export const PLAN_CARD_HEIGHT = 72;
+export const PLAN_CARD_HEIGHT = 77;
 
 interface PlanCardProps {
   product: Product;
