@@ -60,6 +60,23 @@ CREATE INDEX `entries_date` ON `entries` (`date`,`start_at`);--> statement-break
 CREATE INDEX `entries_site_date` ON `entries` (`site_id`,`date`,`start_at`);--> statement-breakpoint
 CREATE INDEX `entries_submission` ON `entries` (`submission_id`);--> statement-breakpoint
 CREATE INDEX `entries_status` ON `entries` (`status`);--> statement-breakpoint
+CREATE TABLE `invoices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`number` text NOT NULL,
+	`client_name` text NOT NULL,
+	`period_start` text NOT NULL,
+	`period_end` text NOT NULL,
+	`currency` text NOT NULL,
+	`lines` text NOT NULL,
+	`issue_date` text NOT NULL,
+	`term_days` integer NOT NULL,
+	`bill_to` text NOT NULL,
+	`tax_percent` real,
+	`payment_instructions` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`deleted_at` integer
+);
+--> statement-breakpoint
 CREATE TABLE `sites` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
