@@ -1,12 +1,10 @@
-import { eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { createOutsidePresence, isSamePresence, type Presence } from '@/domain/detection/presence';
-import type { Site } from '@/domain/site';
 
 import type { Database } from './database';
 import { definePreparedQuery } from './preparedQuery';
 import { sitePresence } from './schema/detection';
-import { sites } from './schema/sites';
 
 const getPresencesQuery = definePreparedQuery((db) => db.select().from(sitePresence).prepare());
 
@@ -30,8 +28,4 @@ export function savePresence(db: Database, presence: Presence): void {
     .values(presence)
     .onConflictDoUpdate({ target: sitePresence.siteId, set: fields })
     .run();
-}
-
-export function listSitesWithNetworks(db: Database): Site[] {
-  return db.select().from(sites).where(ne(sites.wifiSsids, [])).all();
 }

@@ -1,5 +1,5 @@
 import type { TimeEntry } from '../entry';
-import { MAX_ABSENCE_MS, MIN_VISIT_MS } from './constants';
+import { MAX_ABSENCE_MS, MIN_STOP_MS, MIN_VISIT_MS } from './constants';
 import { getDurationMs, getGap, getOverlapMs } from './interval';
 import { isHandled, isRecordedBy, type RecordedInterval, toRecordedInterval } from './recordedTime';
 import { mergeVisits, type Visit } from './visits';
@@ -21,10 +21,11 @@ export function mergeAbsences(visits: Visit[], entries: TimeEntry[]): Visit[] {
   const recordedIntervals = entries.map((entry) => toRecordedInterval(entry, Infinity));
   return mergeVisits(visits, (earlier, later) => {
     const absence = getGap(earlier, later);
+    const durationsMs = [earlier, later].map(getDurationMs);
     return (
       getDurationMs(absence) < MAX_ABSENCE_MS &&
-      getDurationMs(earlier) >= MIN_VISIT_MS &&
-      getDurationMs(later) >= MIN_VISIT_MS &&
+      Math.min(...durationsMs) >= MIN_STOP_MS &&
+      Math.max(...durationsMs) >= MIN_VISIT_MS &&
       !visits.some((visitElsewhere) => getOverlapMs(visitElsewhere, absence) >= MIN_VISIT_MS) &&
       !isClosedByUser(earlier, later, recordedIntervals)
     );

@@ -3,6 +3,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../dates';
 /** Shorter gaps and shorter visits are positioning noise. */
 export const JITTER_MS = 3 * MINUTE_MS;
 
+/** A shorter visit may be slow traffic past the site, so it never extends a visit there. */
+export const MIN_STOP_MS = 5 * MINUTE_MS;
+
 /** A shorter visit raises no visit prompt, and a shorter absence raises no absence prompt. */
 export const MIN_VISIT_MS = 10 * MINUTE_MS;
 

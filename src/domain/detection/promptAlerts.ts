@@ -11,7 +11,7 @@ export interface PromptAlert {
   dueAt: Timestamp;
 }
 
-/** An arrival is due at once. Whatever depends on an exit waits until that cannot be jitter. */
+/** An arrival is due at once. The others wait until they cannot be jitter or a drive past. */
 function getDueTime(prompt: NotifiablePrompt): Timestamp {
   switch (prompt.kind) {
     case 'arrival': {
@@ -19,7 +19,7 @@ function getDueTime(prompt: NotifiablePrompt): Timestamp {
       return isClipped ? prompt.times.start + JITTER_MS : prompt.raisedAt;
     }
     case 'switch':
-      return Math.max(prompt.times.start, prompt.times.shiftEnd + JITTER_MS);
+      return prompt.times.start + JITTER_MS;
     case 'visit':
     case 'departure':
       return prompt.raisedAt + JITTER_MS;

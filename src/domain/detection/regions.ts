@@ -1,6 +1,6 @@
 import { getDistance } from 'geolib';
 
-import type { Coordinates, Site } from '../site';
+import type { Coordinates } from '../site';
 
 export interface Region extends Coordinates {
   id: string;
@@ -23,25 +23,21 @@ export function areDistant(first: Region, second: Region): boolean {
   return getDistanceToEdgeM(first, second) - first.radiusM > POSITION_ERROR_M;
 }
 
-export function toRegion({ id, lat, lng, radiusM }: Site): Region {
-  return { id, lat, lng, radiusM };
-}
-
 /**
  * Returns a region that the phone must leave before it reaches any of `unmonitoredSites`. The
  * system writes regions to disk, so it is centered on a site, and `position` sets only a coarse
  * lower bound of the radius: a region that the phone is outside of would never report an exit.
  */
 function createRefreshRegion(
-  center: Site,
-  unmonitoredSites: Site[],
+  center: Region,
+  unmonitoredSites: Region[],
   position: Coordinates,
 ): Region {
   const clearanceM = Math.min(...unmonitoredSites.map((site) => getDistanceToEdgeM(center, site)));
   const minRadiusM =
     (Math.ceil(getDistance(center, position) / POSITION_ERROR_M) + 1) * POSITION_ERROR_M;
   const radiusM = Math.max(clearanceM - POSITION_ERROR_M, minRadiusM);
-  return { ...toRegion(center), id: REFRESH_REGION_ID, radiusM };
+  return { ...center, id: REFRESH_REGION_ID, radiusM };
 }
 
 /**
@@ -49,7 +45,7 @@ function createRefreshRegion(
  * order of priority, then the nearest to `position`, then the refresh region.
  */
 export function selectNearestRegions(
-  sites: Site[],
+  sites: Region[],
   position: Coordinates,
   requiredSiteIds: string[],
 ): Region[] {
@@ -64,7 +60,7 @@ export function selectNearestRegions(
   const rankedSites = [...new Set([...requiredSites, ...sitesByDistance])];
   const siteLimit = MAX_REGION_COUNT - 1;
   return [
-    ...rankedSites.slice(0, siteLimit).map(toRegion),
+    ...rankedSites.slice(0, siteLimit),
     createRefreshRegion(nearestSite, rankedSites.slice(siteLimit), position),
   ];
 }

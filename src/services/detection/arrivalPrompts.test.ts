@@ -1,9 +1,9 @@
 import { buildEntry, parseTime } from '@test/builders';
 import { createScenario, type Scenario, SITE_A, SITE_B } from '@test/detectionScenario';
 
-import { endShift, startShift } from '../shifts/clockActions';
 import { listRecentEvents } from './presence';
 import { confirmPrompt } from './promptActions';
+import { endShift, startShift } from '../shifts/clockActions';
 
 let app: Scenario;
 beforeEach(async () => {

@@ -168,6 +168,25 @@ describe('absence', () => {
     expect(app.listAlerts().filter((title) => title === 'Clock in at A?')).toHaveLength(1);
   });
 
+  it('merges a stop of 5 minutes into the visit before it', async () => {
+    await app.clockInOnArrival(SITE_A, '7:02');
+    await leaveAndReturn('14:30', '15:25');
+    await app.exitSite(SITE_A, '15:30');
+
+    expect(app.formatPrompts()).toEqual([
+      'absence A shiftEnd=14:30 start=15:25',
+      'departure A shiftEnd=15:30',
+    ]);
+  });
+
+  it('does not make a visit out of two short stops', async () => {
+    await app.enterSite(SITE_A, '7:00');
+    await leaveAndReturn('7:06', '8:00');
+    await app.exitSite(SITE_A, '8:06');
+
+    expect(app.formatPrompts()).toEqual([]);
+  });
+
   it('does not merge visits once it reaches 2 hours', async () => {
     await app.enterSite(SITE_A, '7:02');
     await leaveAndReturn('11:00', '13:00');

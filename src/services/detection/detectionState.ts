@@ -11,6 +11,8 @@ export interface DetectionState {
     isRegistrationDue: boolean;
     /** Set when the phone has left the refresh region, until the regions are selected again. */
     isPositionStale: boolean;
+    /** The checksum of the sites from which the regions were last selected. */
+    sitesChecksum: string | null;
     /** The tasks that are queued but have not started, by name. */
     waitingTasks: Map<string, Promise<void>>;
     latestSync: Promise<unknown>;
@@ -29,6 +31,7 @@ export function createDetectionState(): DetectionState {
       openedAt: null,
       isRegistrationDue: false,
       isPositionStale: false,
+      sitesChecksum: null,
       waitingTasks: new Map(),
       latestSync: Promise.resolve(),
     },

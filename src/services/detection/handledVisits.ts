@@ -1,6 +1,6 @@
 import { setEventsHandled } from '@/db/detectionEvents';
-import { isRecordedBy, toRecordedInterval } from '@/domain/detection/recordedTime';
 import { isOpen } from '@/domain/detection/interval';
+import { isRecordedBy, toRecordedInterval } from '@/domain/detection/recordedTime';
 import { listEnterIds } from '@/domain/detection/visits';
 import type { TimeEntry } from '@/domain/entry';
 

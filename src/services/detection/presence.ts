@@ -86,6 +86,7 @@ export function resetPresence({ db, clock, createId }: AppContext, siteId: strin
 
 export function listInsideSiteIds({ db, clock }: AppContext): string[] {
   const presences = listPresences(db).filter((presence) => isInside(presence, clock.now()));
+  if (presences.length === 0) return [];
   return attachSites(db, presences)
     .filter(({ site }) => site !== null && isDetectable(site))
     .map(({ siteId }) => siteId);

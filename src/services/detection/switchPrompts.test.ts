@@ -16,6 +16,8 @@ describe('switch prompt', () => {
     await app.exitSite(SITE_A, '11:00');
     await app.enterSite(SITE_B, '11:20');
     expect(app.formatPrompts()).toEqual(['switch B shiftEnd=11:00 start=11:20']);
+
+    app.setTime('11:23');
     expect(app.device.notifications.presented.get()).toMatchObject([
       { title: 'Switch to B?', category: 'switchPrompt' },
     ]);
@@ -48,6 +50,7 @@ describe('switch prompt', () => {
 
     expect(app.formatPrompts()).toEqual(['departure A shiftEnd=15:30']);
     expect(app.listPresentedTitles()).toEqual(['Clock out of A?']);
+    expect(app.listAlerts()).not.toContain('Switch to B?');
   });
 
   it('leaves the departure when it is dismissed', async () => {

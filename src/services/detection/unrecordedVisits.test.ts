@@ -3,9 +3,13 @@ import { assertSaved, createScenario, type Scenario, SITE_A } from '@test/detect
 
 import { commitChange } from '../commitChange';
 import { removeEntry } from '../entryWrites';
-import { undoShiftChange } from '../shifts/undo';
 import { markVisitsHandled } from './handledVisits';
-import { addUnrecordedVisit, dismissUnrecordedVisit, listUnrecordedVisits } from './unrecordedVisits';
+import {
+  addUnrecordedVisit,
+  dismissUnrecordedVisit,
+  listUnrecordedVisits,
+} from './unrecordedVisits';
+import { undoShiftChange } from '../shifts/undo';
 
 const WEEK = { start: TEST_DATE, end: '2027-01-10' };
 
@@ -73,5 +77,7 @@ it('asks for the end of an unrecorded visit whose exit was lost', async () => {
   app.setTime('2027-01-06 9:00');
 
   expect(listVisits().map(app.formatPrompt)).toEqual(['visit A start=7:02 end=15:02?']);
-  expect(addUnrecordedVisit(app.context, { promptId: listVisits()[0]!.id }).status).toBe('needsTime');
+  expect(addUnrecordedVisit(app.context, { promptId: listVisits()[0]!.id }).status).toBe(
+    'needsTime',
+  );
 });

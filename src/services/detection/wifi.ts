@@ -1,5 +1,5 @@
-import { getPresence, listPresences, listSitesWithNetworks } from '@/db/sitePresence';
-import { isDetectable } from '@/domain/detection/detectionEvent';
+import { listSitesWithNetworks } from '@/db/detectableSites';
+import { getPresence, listPresences } from '@/db/sitePresence';
 import { isInside } from '@/domain/detection/presence';
 import type { Site } from '@/domain/site';
 
@@ -13,8 +13,8 @@ function normalizeSsid(ssid: string): string {
 
 /** When several sites list `ssid`, those that the phone is known to be at explain the network. */
 function listMatchingSites({ db, clock }: AppContext, ssid: string): Site[] {
-  const sites = listSitesWithNetworks(db).filter(
-    (site) => isDetectable(site) && site.wifiSsids.map(normalizeSsid).includes(normalizeSsid(ssid)),
+  const sites = listSitesWithNetworks(db).filter((site) =>
+    site.wifiSsids.map(normalizeSsid).includes(normalizeSsid(ssid)),
   );
   const insideSites = sites.filter((site) => isInside(getPresence(db, site.id), clock.now()));
   const joinedSites = sites.filter((site) => getPresence(db, site.id).wifiJoinedAt !== null);

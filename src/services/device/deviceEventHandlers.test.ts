@@ -3,9 +3,9 @@ import type { ClockShortcut } from '@/ports/deviceEvents';
 import { parseTime } from '@test/builders';
 import { assertSaved, createScenario, type Scenario, SITE_A } from '@test/detectionScenario';
 
+import { createDeviceEventHandlers } from './deviceEventHandlers';
 import { listRecentEvents } from '../detection/presence';
 import { undoShiftChange } from '../shifts/undo';
-import { createDeviceEventHandlers } from './deviceEventHandlers';
 
 let app: Scenario;
 beforeEach(async () => {
@@ -36,7 +36,11 @@ describe('region events', () => {
     const kinds = ['enter', 'exit', 'exit', 'enter'] as const;
     await Promise.all(kinds.map((kind) => app.handlers.onRegionEvent({ regionId: 'A', kind })));
 
-    expect(listRecentEvents(app.context).map(({ kind }) => kind)).toEqual(['enter', 'exit', 'enter']);
+    expect(listRecentEvents(app.context).map(({ kind }) => kind)).toEqual([
+      'enter',
+      'exit',
+      'enter',
+    ]);
     expect(app.formatPrompts()).toEqual(['arrival A start=6:00']);
   });
 
@@ -102,17 +106,20 @@ describe('Confirm on a notification', () => {
     { reason: 'expired', exitTime: null, tapTime: '19:30', promptCount: 0 },
     { reason: 'changed', exitTime: '15:30', tapTime: '16:00', promptCount: 1 },
     { reason: 'withdrawn', exitTime: '7:03', tapTime: '7:30', promptCount: 0 },
-  ])('writes nothing once the prompt is $reason', async ({ reason, exitTime, tapTime, promptCount }) => {
-    if (exitTime) await app.exitSite(SITE_A, exitTime);
-    await app.tapNotification(arrivalId, tapTime);
-    expect(app.listPresentedTitles()).toContain('Nothing was recorded');
+  ])(
+    'writes nothing once the prompt is $reason',
+    async ({ reason, exitTime, tapTime, promptCount }) => {
+      if (exitTime) await app.exitSite(SITE_A, exitTime);
+      await app.tapNotification(arrivalId, tapTime);
+      expect(app.listPresentedTitles()).toContain('Nothing was recorded');
 
-    await app.openApp(tapTime);
-    expect(app.collectNotices()).toMatchObject([{ status: 'outdated', reason }]);
-    expect(app.listPresentedTitles()).not.toContain('Nothing was recorded');
-    expect(app.formatPrompts()).toHaveLength(promptCount);
-    expect(app.listEntries()).toEqual([]);
-  });
+      await app.openApp(tapTime);
+      expect(app.collectNotices()).toMatchObject([{ status: 'outdated', reason }]);
+      expect(app.listPresentedTitles()).not.toContain('Nothing was recorded');
+      expect(app.formatPrompts()).toHaveLength(promptCount);
+      expect(app.listEntries()).toEqual([]);
+    },
+  );
 
   it('reports a full disk in the background, and keeps the prompt', async () => {
     app.disk.isFull.set(true);

@@ -6,10 +6,10 @@ import { createScenario, type Scenario, SITE_A } from '@test/detectionScenario';
 
 import { commitChange } from '../commitChange';
 import { updateSettings } from '../settings';
-import { correctStart, endShift, startShift } from '../shifts/clockActions';
 import { DEVICE_TASK_TIMEOUT_MS } from './deviceTask';
 import { sendTestReminder } from './messageNotification';
 import { syncDeviceState } from './syncDeviceState';
+import { correctStart, endShift, startShift } from '../shifts/clockActions';
 
 let app: Scenario;
 beforeEach(async () => {
@@ -100,7 +100,9 @@ describe('long shift reminder', () => {
   it('moves with a corrected start', async () => {
     await app.runAt('8:00', () => correctStart(app.context, { start: parseTime('6:00') }));
 
-    expect(app.device.notifications.scheduled.get()).toMatchObject([{ deliverAt: parseTime('18:00') }]);
+    expect(app.device.notifications.scheduled.get()).toMatchObject([
+      { deliverAt: parseTime('18:00') },
+    ]);
   });
 
   it('is cancelled by a clock-out', async () => {

@@ -4,9 +4,9 @@ import { REFRESH_REGION_ID } from '@/domain/detection/regions';
 import { INITIAL_POSITION } from '@dev/fakes/location';
 import { createTestApp, type TestApp } from '@test/testApp';
 
+import { syncDeviceState } from './syncDeviceState';
 import { listPrompts } from '../detection/prompts';
 import { startShift } from '../shifts/clockActions';
-import { syncDeviceState } from './syncDeviceState';
 
 let app: TestApp;
 beforeEach(async () => {

@@ -1,14 +1,12 @@
+import { getSiteRegionsChecksum, listSiteRegions } from '@/db/detectableSites';
 import { findRunningEntry } from '@/db/entries';
-import { listActiveSites } from '@/db/sites';
 import { SECOND_MS } from '@/domain/dates';
-import { isDetectable } from '@/domain/detection/detectionEvent';
 import {
   isSameRegionSet,
   MAX_REGION_COUNT,
   REFRESH_REGION_ID,
   type Region,
   selectNearestRegions,
-  toRegion,
 } from '@/domain/detection/regions';
 import { canMonitorRegions } from '@/domain/permissions';
 import type { Coordinates } from '@/domain/site';
@@ -28,35 +26,51 @@ async function readPosition({ location, deviceSync }: AppContext): Promise<Coord
   );
 }
 
+/** The sites whose exit must not be missed, however far away the phone seems to be. */
+function listRequiredSiteIds(context: AppContext): string[] {
+  const runningSiteId = findRunningEntry(context.db)?.siteId;
+  return [...(runningSiteId ? [runningSiteId] : []), ...listInsideSiteIds(context)];
+}
+
+/** Whether a selection from more sites than the limit has become wrong without a site changing. */
+function isSelectionStale(context: AppContext, registeredRegions: Region[]): boolean {
+  const regionIds = registeredRegions.map((region) => region.id);
+  if (!regionIds.includes(REFRESH_REGION_ID)) return false;
+  return (
+    context.deviceSync.isPositionStale ||
+    listRequiredSiteIds(context).some((siteId) => !regionIds.includes(siteId))
+  );
+}
+
 async function selectRegions(context: AppContext, registeredRegions: Region[]): Promise<Region[]> {
-  const sites = listActiveSites(context.db).filter(isDetectable);
+  const sites = listSiteRegions(context.db);
   const [firstSite] = sites;
-  if (!firstSite || sites.length <= MAX_REGION_COUNT) return sites.map(toRegion);
+  if (!firstSite || sites.length <= MAX_REGION_COUNT) return sites;
 
   const previousCenter = registeredRegions.find((region) => region.id === REFRESH_REGION_ID);
   const position = (await readPosition(context)) ?? previousCenter ?? firstSite;
-  const runningSiteId = findRunningEntry(context.db)?.siteId;
-  const requiredSiteIds = [
-    ...(runningSiteId ? [runningSiteId] : []),
-    ...listInsideSiteIds(context),
-  ];
-  return selectNearestRegions(sites, position, requiredSiteIds);
+  return selectNearestRegions(sites, position, listRequiredSiteIds(context));
 }
 
-/** Registers the regions only when that is necessary, because each registration replays them all. */
+/** Registers the regions only when necessary, because each registration replays them all. */
 export async function syncGeofences(context: AppContext): Promise<void> {
-  const { geofencing, permissions, deviceSync } = context;
+  const { db, geofencing, permissions, deviceSync } = context;
   const canMonitor = canMonitorRegions(await permissions.getStatus());
+  if (!canMonitor) deviceSync.isRegistrationDue = true;
+  const mustRegister = canMonitor && deviceSync.isRegistrationDue;
   const registeredRegions = await geofencing.listRegions();
-  const regions = await selectRegions(context, registeredRegions);
-  const hasChanged = !isSameRegionSet(regions, registeredRegions);
+  const sitesChecksum = getSiteRegionsChecksum(db);
+  const haveSitesChanged = sitesChecksum !== deviceSync.sitesChecksum;
+  if (!mustRegister && !haveSitesChanged && !isSelectionStale(context, registeredRegions)) return;
 
-  if (!canMonitor) {
-    deviceSync.isRegistrationDue = true;
+  const regions = await selectRegions(context, registeredRegions);
+  const hasSetChanged = !isSameRegionSet(regions, registeredRegions);
+  if (canMonitor) {
+    if (hasSetChanged || (mustRegister && regions.length > 0)) await geofencing.setRegions(regions);
+    if (mustRegister) deviceSync.isRegistrationDue = false;
+  } else if (hasSetChanged && registeredRegions.length > 0) {
     // A correct set stays, since iOS resumes it when location returns. A wrong one can only go.
-    if (hasChanged && registeredRegions.length > 0) await geofencing.setRegions([]);
-  } else if (hasChanged || (deviceSync.isRegistrationDue && regions.length > 0)) {
-    await geofencing.setRegions(regions);
-    deviceSync.isRegistrationDue = false;
+    await geofencing.setRegions([]);
   }
+  deviceSync.sitesChecksum = sitesChecksum;
 }

@@ -6,7 +6,14 @@ import { expirePro, grantPro } from '@test/pro';
 import { ProRequiredError } from '../billing/entitlement';
 import { InvalidEntryError } from '../entryWrites';
 import { endBreak, startBreak } from './breaks';
-import { changeShiftSite, correctStart, discardShift, endShift, startShift, switchSite } from './clockActions';
+import {
+  changeShiftSite,
+  correctStart,
+  discardShift,
+  endShift,
+  startShift,
+  switchSite,
+} from './clockActions';
 import { ShiftStateError } from './shiftState';
 
 let app: Scenario;

@@ -36,7 +36,9 @@ export function startShift(context: AppContext, { siteId }: SiteChoice): SavedOu
   return commitShiftChange(
     context,
     {
- entries: [planNewEntry(context, { siteId, source: 'manual', start })], handledEventIds: listDeclinedEventIds(context, siteId) },
+      entries: [planNewEntry(context, { siteId, source: 'manual', start })],
+      handledEventIds: listDeclinedEventIds(context, siteId),
+    },
     t('shifts.saved.clockedIn', { time: formatClockTime(context, start) }),
   );
 }

@@ -1,21 +1,36 @@
 import type { Notice } from '@/domain/shiftOutcome';
 import { parseTime } from '@test/builders';
-import { assertSaved, createScenario, type Scenario, SITE_A, SITE_B } from '@test/detectionScenario';
+import {
+  assertSaved,
+  createScenario,
+  type Scenario,
+  SITE_A,
+  SITE_B,
+} from '@test/detectionScenario';
 import { grantPro } from '@test/pro';
 
 import { StorageWriteError } from '../commitChange';
-import { confirmPrompt, dismissPrompt } from '../detection/promptActions';
 import { startBreak } from './breaks';
-import { changeShiftSite, correctStart, discardShift, endShift, startShift, switchSite } from './clockActions';
+import {
+  changeShiftSite,
+  correctStart,
+  discardShift,
+  endShift,
+  startShift,
+  switchSite,
+} from './clockActions';
 import { UndoConflictError, undoShiftChange } from './undo';
+import { confirmPrompt, dismissPrompt } from '../detection/promptActions';
 
 let app: Scenario;
 beforeEach(async () => {
   app = await createScenario();
 });
 
-const confirm = (prefix: string) => confirmPrompt(app.context, { promptId: app.getPromptId(prefix) });
-const dismiss = (prefix: string) => dismissPrompt(app.context, { promptId: app.getPromptId(prefix) });
+const confirm = (prefix: string) =>
+  confirmPrompt(app.context, { promptId: app.getPromptId(prefix) });
+const dismiss = (prefix: string) =>
+  dismissPrompt(app.context, { promptId: app.getPromptId(prefix) });
 
 function readState() {
   const entries = app.listEntries().map((entry) => ({ ...entry, updatedAt: 0 }));
@@ -48,7 +63,11 @@ const ACTIONS: [string, () => Promise<void>, () => Notice][] = [
   ['clock out', arrangeShiftWithPrompts, () => endShift(app.context)],
   ['switch site', arrangeShiftWithPrompts, () => switchSite(app.context, { siteId: 'B' })],
   ['change site', arrangeShiftWithPrompts, () => changeShiftSite(app.context, { siteId: 'B' })],
-  ['correct start', arrangeShiftWithPrompts, () => correctStart(app.context, { start: parseTime('6:30') })],
+  [
+    'correct start',
+    arrangeShiftWithPrompts,
+    () => correctStart(app.context, { start: parseTime('6:30') }),
+  ],
   ['discard', arrangeShiftWithPrompts, () => discardShift(app.context)],
   ['start break', arrangeShiftWithPrompts, () => startBreak(app.context)],
   ['confirm switch', arrangeShiftWithPrompts, () => confirm('switch')],
