@@ -107,6 +107,27 @@ test.describe('on the clock since 7:02', () => {
     await expect(app.getButton(/^Pay period, 3:59/)).toBeVisible();
   });
 
+  test('a timer tick runs no query', async ({ app, page }) => {
+    await expect(app.getButton(/^Today, 3:58/)).toBeVisible();
+    const spy = await page.evaluateHandle(async () => {
+      const { db, tasks } = await window.previewControls.loadContext();
+      await tasks.waitUntilIdle();
+      const counter = { queryCount: 0 };
+      db.select = new Proxy(db.select, {
+        apply(...args) {
+          counter.queryCount++;
+          return Reflect.apply(...args);
+        },
+      });
+      return counter;
+    });
+
+    await page.evaluate(() => window.previewControls.device.clock.advance(61_000));
+
+    await expect(app.getButton(/^Today, 3:59/)).toBeVisible();
+    expect(await spy.jsonValue()).toEqual({ queryCount: 0 });
+  });
+
   test('Undo after Clock Out resumes the entry', async ({ app }) => {
     await app.pressButton('Clock Out');
     await app.pressButton('Undo');

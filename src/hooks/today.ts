@@ -1,9 +1,10 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '@/domain/dates';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp, toLocalDate } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/entry';
 import { getMinuteTick } from '@/domain/shiftTimer';
 import type { Localization } from '@/locales/localization';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { formatClockRange, formatClockTime } from '@/services/shifts/timeText';
+import { toZonedTime } from '@/services/time';
 import {
   getTodayOverview,
   type SiteSuggestion,
@@ -21,6 +22,9 @@ export interface ClockLocalization extends Localization {
   now: Timestamp;
   /** `3:30 PM`, or `Thu 3:30 PM` on another date than today. */
   formatClockTime(at: Timestamp): string;
+  /** `Fri, Jan 8` */
+  formatClockDate(at: Timestamp): string;
+  /** `7:02 AM – 3:30 PM`, which can wrap only after the dash. */
   formatClockRange(start: Timestamp, end: Timestamp): string;
 }
 
@@ -40,11 +44,15 @@ export function useMinuteTick(runningEntry: TimeEntry | null): Timestamp {
 /** Extends the localization with formatters for instants in the phone's time zone. */
 export function useClockLocalization(): ClockLocalization {
   const context = useAppContext();
+  const localization = useLocalization();
   const now = useNow(MINUTE_MS);
   return {
-    ...useLocalization(),
+    ...localization,
     now,
     formatClockTime: (at) => formatClockTime(context, at, now),
-    formatClockRange: (start, end) => formatClockRange(context, start, end),
+    formatClockDate: (at) =>
+      localization.formatDate(toLocalDate(toZonedTime(context.clock, at)), 'short'),
+    formatClockRange: (start, end) =>
+      formatClockRange(context, start, end).replace(/([^–]) /g, '$1\u00A0'),
   };
 }

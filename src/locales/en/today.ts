@@ -26,7 +26,7 @@ export const today = {
     startHint: 'Changes the start time',
     earned: '%{amount} earned',
     breakTotal: '%{duration} break',
-    breakSince: 'Break since %{time}',
+    breakSince: 'Since %{time}',
     clockOut: 'Clock Out',
     clockOutNow: 'Clock Out now',
     startBreak: 'Start Break',
@@ -58,13 +58,12 @@ export const today = {
     },
     visit: {
       title: 'Worked at %{site}, %{times}?',
-      caption: '%{duration} from %{time}, not saved yet',
       confirm: 'Save %{times}',
-      dismiss: "Didn't work",
+      dismiss: "Wasn't working",
     },
     absence: {
       title: 'Away %{times}',
-      caption: 'This time counts unless you leave it out.',
+      caption: 'Counted unless you leave it out',
       confirm: 'Leave it out (%{duration})',
       dismiss: 'Keep it',
     },
@@ -84,8 +83,8 @@ export const today = {
     fields: {
       start: 'Start',
       end: 'End',
-      shiftEnd: 'Clock out',
-      nextStart: 'Clock in',
+      shiftEnd: 'Out',
+      nextStart: 'In',
       left: 'Left',
       back: 'Back',
     },
@@ -104,11 +103,6 @@ export const today = {
   entries: {
     title: "Today's entries",
     earlierStart: 'Your running shift counts toward %{date}, the day it started.',
-    unconfirmed: {
-      one: '1 unconfirmed entry',
-      other: '%{count} unconfirmed entries',
-    },
-    unconfirmedBody: 'Not in these totals until you confirm',
   },
   links: { schedule: 'Schedule', statistics: 'Statistics' },
 };

@@ -28,7 +28,7 @@ export const today: Messages['today'] = {
     startHint: 'Cambia la hora de entrada',
     earned: '%{amount} ganados',
     breakTotal: '%{duration} de descanso',
-    breakSince: 'Descanso: %{time}',
+    breakSince: 'Desde: %{time}',
     clockOut: 'Marcar salida',
     clockOutNow: 'Salir ahora',
     startBreak: 'Tomar descanso',
@@ -60,13 +60,12 @@ export const today: Messages['today'] = {
     },
     visit: {
       title: '¿Trabajaste en %{site}, %{times}?',
-      caption: '%{duration} sin guardar, desde %{time}',
       confirm: 'Guardar %{times}',
       dismiss: 'No trabajé',
     },
     absence: {
       title: 'Fuera de la obra: %{times}',
-      caption: 'Este tiempo cuenta, a menos que lo descuentes.',
+      caption: 'Cuenta si no lo descuentas',
       confirm: 'Descontar %{duration}',
       dismiss: 'Contarlo',
     },
@@ -106,11 +105,6 @@ export const today: Messages['today'] = {
   entries: {
     title: 'Registros de hoy',
     earlierStart: 'Tu turno en curso cuenta para el %{date}, el día en que empezó.',
-    unconfirmed: {
-      one: '1 registro sin confirmar',
-      other: '%{count} registros sin confirmar',
-    },
-    unconfirmedBody: 'Fuera de estos totales hasta que confirmes',
   },
   links: { schedule: 'Agenda', statistics: 'Estadísticas' },
 };

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Columns, Icon, IconTile, Stack, Text, Touchable } from '@/components';
+import { Button, Card, Icon, IconTile, Row, Stack, Text, Touchable } from '@/components';
 import type { Site } from '@/domain/site';
 import { useSites } from '@/hooks/sites';
 import type { TodayOverview } from '@/hooks/today';
@@ -11,6 +11,7 @@ import { radius, sizes, spacing, useTheme } from '@/theme';
 
 import { OffClockStatus } from './OffClockStatus';
 import type { SiteRequest } from './useClockActions';
+import { useIsNarrow } from './useIsNarrow';
 
 interface OffClockCardProps {
   overview: TodayOverview;
@@ -31,6 +32,7 @@ interface SiteSelectorProps {
 function SiteSelector({ site, caption, onPress }: SiteSelectorProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const name = site === undefined ? t('today.offClock.chooseSite') : getSiteName(site, t);
   return (
     <Touchable
@@ -38,7 +40,7 @@ function SiteSelector({ site, caption, onPress }: SiteSelectorProps): ReactEleme
       style={[styles.selector, { backgroundColor: colors.card, borderColor: colors.border }]}
       onPress={onPress}
     >
-      <IconTile icon="location" tone="neutral" color={site?.color} size={44} />
+      <IconTile icon="location" tone="neutral" color={site?.color} size={isNarrow ? 32 : 44} />
       <Stack flex gap="none">
         <Text variant="headline" numberOfLines={3}>
           {name}
@@ -63,6 +65,7 @@ export function OffClockCard({
 }: OffClockCardProps): ReactElement {
   const { t } = useLocalization();
   const sites = useSites();
+  const isNarrow = useIsNarrow();
   const { suggestion } = overview;
   const [siteId, setSiteId] = useState<string | null | undefined>(suggestion?.site.id);
   const site = siteId === null || sites.length === 0 ? null : sites.find(({ id }) => id === siteId);
@@ -73,16 +76,17 @@ export function OffClockCard({
     const isInside = suggestion?.reason === 'inside';
     return (
       <Card hero style={styles.compactCard}>
-        <Columns minColumnWidth={116}>
+        <Row wrap>
           <OffClockStatus overview={overview} variant="headline" />
           <Button
             variant="tinted"
             tone="success"
+            size={isNarrow ? 'small' : 'medium'}
             label={t('today.offClock.clockInNow')}
             style={styles.compactButton}
             onPress={isInside ? () => onClockIn(suggestion.site) : onClockInWithoutChoice}
           />
-        </Columns>
+        </Row>
       </Card>
     );
   }
@@ -126,7 +130,8 @@ const styles = StyleSheet.create({
   compactCard: { paddingVertical: spacing.lg, paddingRight: spacing.lg },
   compactButton: {
     minHeight: sizes.largeButton,
-    paddingHorizontal: spacing.xs,
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
   },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -15,10 +15,11 @@ import type { Confirmation } from '@/domain/detection/answers';
 import type { Prompt, PromptTimes } from '@/domain/detection/prompt';
 import type { Site } from '@/domain/site';
 import { useClockLocalization } from '@/hooks/today';
-import { spacing } from '@/theme';
+import { radius, spacing, useTheme } from '@/theme';
 
 import { countMinutes, describePrompt, getConfirmLabel, PROMPT_STYLES } from './promptContent';
 import { PromptSteps } from './PromptSteps';
+import { useIsNarrow } from './useIsNarrow';
 
 interface PromptCardProps {
   prompt: Prompt;
@@ -46,6 +47,8 @@ export function PromptCard({
 }: PromptCardProps): ReactElement {
   const localization = useClockLocalization();
   const { t, formatClockTime, formatMinutes } = localization;
+  const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { icon, tone } = PROMPT_STYLES[prompt.kind];
   const { title, caption } = describePrompt(prompt, runningSite, localization);
   const promptId = prompt.id;
@@ -57,7 +60,7 @@ export function PromptCard({
     const suggestedTimes = prompt.unknownTimes.flatMap((field) => times[field] ?? []);
     const editTimes = (): void => onEditTimes(prompt);
     if (suggestedTimes[0] === undefined) {
-      const label = getConfirmLabel(prompt, localization);
+      const label = getConfirmLabel(prompt, runningSite, localization);
       return {
         main: { label, icon: 'checkmark', onPress: () => onConfirm({ promptId }) },
         alternative: { label: t('today.prompts.changeTime'), onPress: editTimes },
@@ -77,7 +80,9 @@ export function PromptCard({
   return (
     <Card hero tone={tone} role="group" aria-label={title} style={styles.card}>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={40} />
+        <View style={[styles.icon, { backgroundColor: colors.card }]}>
+          <IconTile variant="plain" icon={icon} tone={tone} size={isNarrow ? 36 : 44} />
+        </View>
         <Stack flex gap="none">
           <Text role="heading" variant="headline">
             {title}
@@ -88,7 +93,13 @@ export function PromptCard({
         </Stack>
       </Row>
       {hasUnstatedTime(prompt) && <PromptSteps prompt={prompt} runningSite={runningSite} />}
-      <Button {...main} size="large" tone={tone} variant={isPrimary ? 'filled' : 'tinted'} />
+      <Button
+        {...main}
+        icon={isNarrow ? undefined : main.icon}
+        size="large"
+        tone={tone}
+        variant={isPrimary ? 'filled' : 'tinted'}
+      />
       {prompt.kind === 'switch' && prompt.canCountDrive && (
         <Button
           variant="tinted"
@@ -114,6 +125,7 @@ export function PromptCard({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
+  icon: { borderRadius: radius.chip },
   links: { marginTop: -spacing.xs, marginHorizontal: -spacing.sm },
   link: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
 });

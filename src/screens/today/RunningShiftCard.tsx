@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, ColorDot, Icon, Row, Text, Touchable } from '@/components';
+import { Badge, type BadgeProps, Card, ColorDot, Icon, Row, Text, Touchable } from '@/components';
 import type { TimeEntry } from '@/domain/entry';
 import { findOpenBreak } from '@/domain/runningEntry';
 import type { WithSite } from '@/domain/site';
@@ -12,6 +12,7 @@ import { spacing, useTheme } from '@/theme';
 import { ShiftButtons, type ShiftButtonsProps } from './ShiftButtons';
 import { ShiftSummary } from './ShiftSummary';
 import { BreakTimer, ShiftTimer } from './ShiftTimer';
+import { useIsNarrow } from './useIsNarrow';
 
 interface RunningShiftCardProps extends Omit<ShiftButtonsProps, 'isOnBreak'> {
   entry: WithSite<TimeEntry>;
@@ -27,9 +28,13 @@ export function RunningShiftCard({
 }: RunningShiftCardProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const openBreak = findOpenBreak(entry);
   const siteName = getSiteName(entry.site, t);
   const tone = openBreak ? 'warning' : 'info';
+  const badge: BadgeProps = openBreak
+    ? { tone: 'warning', icon: 'pause', label: t('today.running.onBreak') }
+    : { tone: 'success', icon: 'ellipse', label: t('today.running.onClock') };
 
   return (
     <Card hero tone={buttonProps.isCompact ? undefined : tone} style={styles.card}>
@@ -44,14 +49,10 @@ export function RunningShiftCard({
             <Text variant="headline" numberOfLines={2}>
               {siteName}
             </Text>
-            <Icon name="chevron-down" tone="secondary" size={14} />
+            {!isNarrow && <Icon name="chevron-down" tone="secondary" size={14} />}
           </Touchable>
           <View style={styles.badge}>
-            {openBreak ? (
-              <Badge tone="warning" icon="pause" label={t('today.running.onBreak')} />
-            ) : (
-              <Badge tone="success" icon="ellipse" label={t('today.running.onClock')} />
-            )}
+            <Badge {...badge} icon={isNarrow ? undefined : badge.icon} />
           </View>
         </Row>
         <ShiftTimer entry={entry} />

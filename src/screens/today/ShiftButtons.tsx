@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps, Row } from '@/components';
 import { useIsPro } from '@/hooks/pro';
 import { useLocalization } from '@/locales/LocalizationContext';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
+
+import { useIsNarrow } from './useIsNarrow';
 
 export interface ShiftButtonsProps {
   isOnBreak: boolean;
@@ -27,6 +29,7 @@ export function ShiftButtons({
 }: ShiftButtonsProps): ReactElement {
   const { t } = useLocalization();
   const isPro = useIsPro();
+  const isNarrow = useIsNarrow();
 
   const clockOut: ButtonProps = {
     label: t(isCompact ? 'today.running.clockOutNow' : 'today.running.clockOut'),
@@ -64,7 +67,14 @@ export function ShiftButtons({
       {!isCompact && <Button {...mainButton} size="large" />}
       <Row wrap gap="md">
         {tintedButtons.map((button) => (
-          <Button key={button.label} {...button} variant="tinted" style={styles.tintedButton} />
+          <Button
+            key={button.label}
+            {...button}
+            icon={isNarrow && button.icon !== 'lock-closed' ? undefined : button.icon}
+            variant="tinted"
+            size="small"
+            style={styles.tintedButton}
+          />
         ))}
       </Row>
     </>
@@ -73,5 +83,12 @@ export function ShiftButtons({
 
 const styles = StyleSheet.create({
   // Two to a row while their labels fit on one line, and otherwise one.
-  tintedButton: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', paddingHorizontal: spacing.none },
+  tintedButton: {
+    flexGrow: 1,
+    minWidth: '42%',
+    maxWidth: '100%',
+    minHeight: sizes.button,
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+  },
 });

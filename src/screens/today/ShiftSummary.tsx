@@ -6,6 +6,7 @@ import type { TimeEntry } from '@/domain/entry';
 import { sumFinishedBreakMinutes } from '@/domain/shiftTimer';
 import { useShiftEarnings } from '@/hooks/earnings';
 import { useClockLocalization, useMinuteTick } from '@/hooks/today';
+import { spacing } from '@/theme';
 
 interface ShiftSummaryProps {
   entry: TimeEntry;
@@ -23,6 +24,7 @@ export function ShiftSummary({ entry, onCorrectStart }: ShiftSummaryProps): Reac
     details.push(t('today.running.breakTotal', { duration: formatMinutes(breakMinutes) }));
   }
   if (amount !== null) details.push(t('today.running.earned', { amount }));
+  const separator = details.length > 1 ? '\n' : ' · ';
 
   return (
     <Touchable
@@ -35,14 +37,13 @@ export function ShiftSummary({ entry, onCorrectStart }: ShiftSummaryProps): Reac
         <Text tone="primary" weight="semibold">
           {formatClockTime(entry.start)}
         </Text>
-        {/* No-break spaces make a line wrap between details, never inside one. */}
-        {details.map((detail) => ` · ${detail.replaceAll(' ', '\u00A0')}`).join('')}
+        {details.length > 0 && separator + details.join(' · ')}
       </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center' },
-  text: { fontSize: 15 },
+  button: { justifyContent: 'center', marginTop: -spacing.md, paddingVertical: spacing.sm },
+  text: { fontSize: 15, lineHeight: 21 },
 });

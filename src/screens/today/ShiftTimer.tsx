@@ -44,7 +44,7 @@ export function BreakTimer({ openBreak }: { openBreak: Break }): ReactElement {
     <Row
       accessible
       role="timer"
-      aria-label={`${label}, ${formatMinutes(minutes)}`}
+      aria-label={[t('today.running.onBreak'), label, formatMinutes(minutes)].join(', ')}
       style={[styles.breakTimer, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <Icon name="cafe" tone="warning" size={18} />

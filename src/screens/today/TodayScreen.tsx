@@ -10,12 +10,12 @@ import { PromptCard } from './PromptCard';
 import { TimeEditorSheet, type TimeRequest } from './TimeEditorSheet';
 import { TodayEntries } from './TodayEntries';
 import { TotalTiles } from './TotalTiles';
-import { UnconfirmedEntriesLink } from './UnconfirmedEntriesLink';
 import { type SiteRequest, useClockActions } from './useClockActions';
 import { useNoticeHandler } from './useNoticeHandler';
 import { usePromptActions } from './usePromptActions';
 import { useSheetRequest } from './useSheetRequest';
 import { useTapGuard } from './useTapGuard';
+import { UncountedEntries } from '../period/UncountedEntries';
 import { RemindersOffCard } from '../permissions/RemindersOffCard';
 import { ScheduleRow } from '../schedule/ScheduleRow';
 import { SitePickerSheet } from '../sites/SitePickerSheet';
@@ -73,7 +73,9 @@ export function TodayScreen(): ReactElement {
             <RemindersOffCard />
             <CrewNotices />
             <TotalTiles overview={overview} />
-            <UnconfirmedEntriesLink overview={overview} />
+            <UncountedEntries
+              sheet={{ runningEntry: null, unconfirmedEntries: overview.unconfirmedEntries }}
+            />
             <TodayEntries overview={overview} />
             <ListGroup>
               <ScheduleRow />

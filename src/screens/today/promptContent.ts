@@ -65,7 +65,7 @@ export function describePrompt(
   runningSite: Site | null,
   localization: ClockLocalization,
 ): { title: string; caption: string } {
-  const { t, formatClockTime, formatClockRange, formatMinutes } = localization;
+  const { t, formatClockDate, formatClockRange, formatMinutes } = localization;
   const [unknownField] = prompt.unknownTimes;
   if (unknownField) {
     const departedSite = unknownField === 'shiftEnd' ? runningSite : prompt.site;
@@ -90,7 +90,7 @@ export function describePrompt(
       const duration = formatMinutes(countMinutes(start, end));
       return {
         title: t('today.prompts.visit.title', { site, times: formatClockRange(start, end) }),
-        caption: t('today.prompts.visit.caption', { duration, time: formatClockTime(start) }),
+        caption: `${formatClockDate(start)} · ${duration}`,
       };
     }
     case 'absence': {
@@ -104,15 +104,21 @@ export function describePrompt(
 }
 
 /** Returns the label of the button that records `prompt.times`. */
-export function getConfirmLabel({ kind, times }: Prompt, localization: ClockLocalization): string {
+export function getConfirmLabel(
+  { kind, site, times }: Prompt,
+  runningSite: Site | null,
+  localization: ClockLocalization,
+): string {
   const { t, formatClockTime, formatClockRange, formatMinutes } = localization;
   switch (kind) {
     case 'arrival':
       return t('today.prompts.clockInAt', { time: formatClockTime(times.start) });
     case 'departure':
       return t('today.prompts.clockOutAt', { time: formatClockTime(times.shiftEnd) });
-    case 'switch':
-      return t('today.prompts.switch.confirm', { time: formatClockTime(times.start) });
+    case 'switch': {
+      const labelKey = site.id === runningSite?.id ? 'clockInAt' : 'switch.confirm';
+      return t(`today.prompts.${labelKey}`, { time: formatClockTime(times.start) });
+    }
     case 'visit':
       return t('today.prompts.visit.confirm', { times: formatClockRange(times.start, times.end) });
     case 'absence': {

@@ -44,11 +44,11 @@ export function usePromptActions(
     const isTimeKnown = prompt.unknownTimes.length === 0;
     requestTime({
       title: isTimeKnown ? t('today.prompts.changeTime') : title,
-      message: isTimeKnown ? title : caption,
+      message: isTimeKnown ? undefined : caption,
       tone: PROMPT_STYLES[prompt.kind].tone,
       fields: listTimeFields(prompt, t),
       getSubmitLabel: (times) =>
-        getConfirmLabel(applyChosenTimes(prompt, { promptId, times }), localization),
+        getConfirmLabel(applyChosenTimes(prompt, { promptId, times }), runningSite, localization),
       onSubmit: async (times) =>
         presentOutcome(await editedConfirmation.mutateAsync({ promptId, times })),
     });

@@ -20,6 +20,8 @@ export interface TodayOverview {
   period: DateRange;
   /** Every entry dated inside `period`, whatever its status. */
   periodEntries: TimeEntry[];
+  /** The entries of `period` that the totals leave out. */
+  unconfirmedEntries: TimeEntry[];
   /** Latest first. Includes the running entry even if it started on an earlier date. */
   todayEntries: WithSite<TimeEntry>[];
   runningEntry: WithSite<TimeEntry> | null;
@@ -61,6 +63,7 @@ export function getTodayOverview(context: AppContext): TodayOverview {
     date,
     period,
     periodEntries,
+    unconfirmedEntries: periodEntries.filter((entry) => entry.status === 'unconfirmed'),
     todayEntries,
     runningEntry: todayEntries.find((entry) => entry.status === 'running') ?? null,
     latestEnd: latestEntry && isFinished(latestEntry) ? getEndTime(latestEntry) : null,
