@@ -18,7 +18,7 @@ export const permissions = {
     locationOff: {
       title: 'Phone location',
       summary: "Turn on your phone's location",
-      detail: "Location is off for the whole phone, so it can't tell when you reach a jobsite.",
+      detail: "Location is off for the whole phone. On an iPhone, it's under Privacy & Security.",
     },
     locationNotAlways: {
       title: 'Location: Always',
@@ -48,7 +48,7 @@ export const permissions = {
     alwaysBody: 'Some phones say "Allow all the time"',
     notificationsTitle: 'Allow notifications',
     notificationsBody: 'One tap records the time',
-    privacy: 'Your location never leaves this phone, and no trail is kept.',
+    privacy: 'Your location stays on this phone. No trail is kept.',
     accept: 'Continue',
     decline: 'Not now',
     enabled: 'Reminders are on',

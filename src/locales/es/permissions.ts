@@ -25,11 +25,12 @@ export const permissions: Messages['permissions'] = {
     locationOff: {
       title: 'Ubicación del teléfono',
       summary: 'Activa la ubicación del teléfono',
-      detail: 'La ubicación está apagada en todo el teléfono y no sabe cuándo llegas a una obra.',
+      detail:
+        'La ubicación está apagada en todo el teléfono. En iPhone está en Privacidad y seguridad.',
     },
     locationNotAlways: {
       title: 'Ubicación: Siempre',
-      summary: 'Cambia el acceso a la ubicación a Siempre',
+      summary: 'Cambia la ubicación a Siempre',
       detail:
         'Los recordatorios llegan con la app cerrada. En Ubicación, elige "Siempre" o "Permitir todo el tiempo".',
     },
@@ -55,7 +56,7 @@ export const permissions: Messages['permissions'] = {
     alwaysBody: 'O "Permitir todo el tiempo"',
     notificationsTitle: 'Permite las notificaciones',
     notificationsBody: 'Un toque registra la hora',
-    privacy: 'Tu ubicación nunca sale de este teléfono y no se guarda tu recorrido.',
+    privacy: 'Tu ubicación se queda en este teléfono. No se guarda tu recorrido.',
     accept: 'Continuar',
     decline: 'Ahora no',
     enabled: 'Recordatorios activados',

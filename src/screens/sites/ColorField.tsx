@@ -46,7 +46,7 @@ export function ColorField({ form }: SiteFormProps): ReactElement {
           style={[styles.swatch, { width: `${(100 * rowCount) / SITE_COLORS.length}%` }]}
         >
           <View style={[styles.ring, color === field.value && { borderColor: color }]}>
-            <ColorDot color={color} size={28} />
+            <ColorDot color={color} size={26} />
           </View>
         </Touchable>
       ))}

@@ -19,11 +19,11 @@ const SIGNED_KEYBOARD_TYPE = Platform.OS === 'android' ? 'numeric' : 'numbers-an
 
 export function CoordinateFields({
   texts,
-  coordinates,
   errors,
   isRejected,
   registerFocusTarget,
   setTexts,
+  normalizeTexts,
 }: PinField): ReactElement {
   const { t } = useLocalization();
   const formatError = useFormatSiteError();
@@ -54,7 +54,7 @@ export function CoordinateFields({
 
   function finishEditing(): void {
     setEditedAxis(null);
-    if (coordinates) setTexts(formatCoordinates(coordinates));
+    normalizeTexts();
   }
 
   return (

@@ -60,7 +60,7 @@ export function LocationCard({ form }: SiteFormProps): ReactElement {
           />
         </View>
       )}
-      <Stack gap="sm" style={styles.fields}>
+      <Stack style={styles.fields}>
         {!SiteMap && <Button {...locationButtonProps} />}
         <ReadingError error={pin.reading.error} />
         <RadiusSlider radiusM={radiusField.value} onChange={radiusField.onChange} />

@@ -20,6 +20,8 @@ import { spacing } from '@/theme';
 
 /** When the name would get less than this width, the badge wraps below it. */
 const MIN_NAME_WIDTH = 104;
+/** A longer name takes the full width. */
+const MAX_SHORT_NAME_LENGTH = 28;
 
 const BADGE_STYLES: Record<DetectionStatus, Omit<BadgeProps, 'label'>> = {
   active: { tone: 'success', icon: 'radio-outline' },
@@ -53,6 +55,7 @@ export function SiteCard({ site, periodMinutes, status, onPress }: SiteCardProps
     status: status ? t(`sites.status.${status}`) : '',
     duration: formatDuration(periodMinutes),
   };
+  const flexBasis = site.name.length > MAX_SHORT_NAME_LENGTH ? '100%' : MIN_NAME_WIDTH * fontScale;
   const networkCount = site.wifiSsids.length;
 
   return (
@@ -60,7 +63,7 @@ export function SiteCard({ site, periodMinutes, status, onPress }: SiteCardProps
       <Row gap="md" align="flex-start">
         <IconTile icon="location" color={site.color} size={40} />
         <Row flex wrap>
-          <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+          <View style={[styles.names, { flexBasis }]}>
             <Text variant="headline">{labels.name}</Text>
             <Text variant="caption" tone="secondary">
               {labels.client}

@@ -22,6 +22,8 @@ export interface PinField extends CoordinateFieldsResult {
   /** Receives the object whose `focus` method a refused save calls. */
   registerFocusTarget: RefCallBack;
   setTexts: (texts: Record<Axis, string>) => void;
+  /** Rewrites valid texts as decimal degrees, without moving the pin. */
+  normalizeTexts: () => void;
   moveToCurrentPosition: () => void;
 }
 
@@ -59,6 +61,9 @@ export function usePinField({ form }: SiteFormProps): PinField {
       // Drops a pending reading, which would otherwise move the pin that the user has just set.
       reading.reset();
       onChange(newTexts);
+    },
+    normalizeTexts() {
+      if (result.coordinates) onChange(formatCoordinates(result.coordinates));
     },
     moveToCurrentPosition() {
       Keyboard.dismiss();
