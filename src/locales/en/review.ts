@@ -10,6 +10,7 @@ export const review = {
     one: '1 waiting',
     other: '%{count} waiting',
   },
+  noMembersWaiting: 'Nobody waiting',
   showMore: 'Show more',
   tabs: {
     label: 'Submissions to show',

@@ -12,6 +12,7 @@ export const review: Messages['review'] = {
     one: '1 pendiente',
     other: '%{count} pendientes',
   },
+  noMembersWaiting: 'Nadie espera',
   showMore: 'Ver más',
   tabs: {
     label: 'Envíos que se muestran',

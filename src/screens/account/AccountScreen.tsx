@@ -24,10 +24,8 @@ import { InactivePlanBanner, OrganizationLogo } from './OrganizationCard';
 import { SignInGate } from './SignInGate';
 
 function ProfileCard({ account }: { account: Account }): ReactElement {
-  const { t } = useLocalization();
-  const [isEditingName, setIsEditingName] = useState(false);
   return (
-    <Card tone="primary" gap="none">
+    <Card tone="primary">
       <Row gap="md">
         <Avatar name={account.displayName} size={52} />
         <Stack flex gap="none">
@@ -36,17 +34,7 @@ function ProfileCard({ account }: { account: Account }): ReactElement {
             {account.email}
           </Text>
         </Stack>
-        <IconButton
-          icon="pencil"
-          label={t('account.name.change')}
-          onPress={() => setIsEditingName(true)}
-        />
       </Row>
-      <NameSheet
-        visible={isEditingName}
-        displayName={account.displayName}
-        onClose={() => setIsEditingName(false)}
-      />
     </Card>
   );
 }
@@ -72,8 +60,19 @@ function OrganizationGroup({ member }: { member: CrewMember }): ReactElement {
 function AccountOverview({ account }: { account: Account }): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const [isEditingName, setIsEditingName] = useState(false);
   return (
-    <StackPage title={t('account.title')} onBack={navigation.goBack}>
+    <StackPage
+      title={t('account.title')}
+      onBack={navigation.goBack}
+      action={
+        <IconButton
+          icon="pencil"
+          label={t('account.name.change')}
+          onPress={() => setIsEditingName(true)}
+        />
+      }
+    >
       <ProfileCard account={account} />
       {isCrewMember(account) ? (
         <OrganizationGroup member={account} />
@@ -95,6 +94,11 @@ function AccountOverview({ account }: { account: Account }): ReactElement {
         <SignOutRow />
         <DeleteAccountRow email={account.email} />
       </ListGroup>
+      <NameSheet
+        visible={isEditingName}
+        displayName={account.displayName}
+        onClose={() => setIsEditingName(false)}
+      />
     </StackPage>
   );
 }

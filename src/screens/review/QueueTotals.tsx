@@ -25,7 +25,11 @@ export function QueueTotals({ totals }: { totals: ReviewTotals | undefined }): R
         tone={totals.pendingCount > 0 ? 'warning' : 'success'}
         label={t('review.toReview')}
         value={String(totals.pendingCount)}
-        caption={t('review.memberCount', { count: totals.memberCount })}
+        caption={
+          totals.memberCount > 0
+            ? t('review.memberCount', { count: totals.memberCount })
+            : t('review.noMembersWaiting')
+        }
       />
       <StatTile
         icon="time"

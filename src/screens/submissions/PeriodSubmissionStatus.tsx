@@ -28,7 +28,7 @@ function StatusLink({ label, tone, icon, detail }: StatusLinkProps): ReactElemen
       style={styles.card}
       onPress={() => navigation.navigate('Submissions')}
     >
-      <Row aria-live="polite">
+      <Row aria-live="polite" style={styles.row}>
         <Icon name={icon} tone={tone} size={18} />
         <Stack flex>
           <Text variant="caption" tone="secondary" numberOfLines={2}>
@@ -79,5 +79,6 @@ export function PeriodSubmissionStatus({ range }: { range: DateRange }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  card: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  row: { paddingHorizontal: spacing.sm },
 });

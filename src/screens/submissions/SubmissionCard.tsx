@@ -67,6 +67,6 @@ export function SubmissionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: spacing.md, overflow: 'hidden' },
-  feedback: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  card: { marginTop: spacing.md, paddingVertical: spacing.xs, overflow: 'hidden' },
+  feedback: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

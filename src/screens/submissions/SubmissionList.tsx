@@ -18,7 +18,7 @@ import { SubmissionCard } from './SubmissionCard';
 import { SubmissionSheet } from './SubmissionSheet';
 import { OrganizationCard } from '../account/OrganizationCard';
 
-const CARD_HEIGHT = 64;
+const CARD_HEIGHT = 72;
 
 export function SubmissionList({ account }: { account: Account }): ReactElement {
   const localization = useLocalization();
