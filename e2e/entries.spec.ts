@@ -65,7 +65,7 @@ test('deletes an entry and restores it with Undo', async ({ app }) => {
 test('keeps a typed note through a failed save and a cancelled close', async ({ app, page }) => {
   await app.open(morningData);
   await openEntry(app, 'Harbor Lofts');
-  await page.getByLabel('Note').fill('Hung the doors');
+  await page.getByLabel('Note').pressSequentially('Hung the doors');
   await setEntryTime(app, 'end', '12:30');
   await app.setDiskFull(true);
   await app.pressButton('Save changes');

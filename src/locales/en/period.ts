@@ -14,7 +14,7 @@ export const period = {
     total: 'Total',
     bySite: 'Hours per site',
     export: 'Export',
-    runningLeftOut: "Your running shift isn't counted yet",
+    runningLeftOut: "Running shift isn't counted yet",
     unconfirmedLeftOut: {
       one: "1 unconfirmed entry isn't counted",
       other: "%{count} unconfirmed entries aren't counted",
@@ -23,6 +23,8 @@ export const period = {
   },
   visits: {
     title: 'Unrecorded visits',
+    estimated: 'Estimated times',
+    endsShift: 'Also ends your running shift: %{time}',
     showAll: 'Show all %{count} visits',
     add: 'Add visit: %{visit}',
     dismiss: 'Dismiss visit: %{visit}',

@@ -40,7 +40,7 @@ export const entries: Messages['entries'] = {
     add: 'Agregar registro',
     periodSummary: '%{duration} en este periodo de pago',
     rangeSummary: { one: '%{duration} en 1 registro', other: '%{duration} en %{count} registros' },
-    allSites: 'Todas las obras',
+    allSites: 'Obras',
     allDates: 'Fechas',
     filterBySite: 'Filtrar por obra',
     filterByDate: 'Filtrar por fecha',

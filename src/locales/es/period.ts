@@ -25,6 +25,8 @@ export const period: Messages['period'] = {
   },
   visits: {
     title: 'Visitas sin registrar',
+    estimated: 'Horas estimadas',
+    endsShift: 'También cierra tu turno en curso: %{time}',
     showAll: 'Ver las %{count} visitas',
     add: 'Agregar visita: %{visit}',
     dismiss: 'Descartar visita: %{visit}',

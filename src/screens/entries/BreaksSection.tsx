@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, ListGroup, ListRow } from '@/components';
-import { ProBadge } from '@/components/ProBadge';
+import { IconButton, ListGroup, ListRow, ProBadge } from '@/components';
 import type { Break } from '@/domain/entry';
 import { getDraftInterval, suggestBreakInterval } from '@/domain/entryBreaks';
 import type { EntryDraft } from '@/domain/entryDraft';
@@ -53,12 +52,9 @@ export function BreaksSection({ draft, violation, onChange }: BreaksSectionProps
       <ListRow
         {...headerProps}
         trailing={
-          <Button
-            variant="tinted"
-            size="small"
+          <IconButton
             icon="add"
-            label={t('common.add')}
-            aria-label={t('entries.breaks.add')}
+            label={t('entries.breaks.add')}
             disabled={!suggestedInterval}
             onPress={addBreak}
           />

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { ValueChip } from '@/components';
 import {
@@ -13,6 +13,9 @@ import { setWallTime } from '@/domain/timeEditing';
 import { useNativeViews } from '@/hooks/appContext';
 import { useClock, useToday } from '@/hooks/time';
 import { useLocalization } from '@/locales/LocalizationContext';
+
+/** In a narrower window a label and two chips fit on one line only without the weekday. */
+const MIN_WIDTH_FOR_WEEKDAY = 360;
 
 export type DateTimePart = 'date' | 'time';
 
@@ -38,11 +41,13 @@ export function DateTimeChip({
 }: DateTimeChipProps): ReactElement {
   const { formatDate, formatTime } = useLocalization();
   const { DateTimePicker } = useNativeViews();
+  const { width, fontScale } = useWindowDimensions();
   const clock = useClock();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const wallTime = toWallTime(value);
-  const dateStyle = isSameYear(wallTime.date, today) ? 'short' : 'monthDayYear';
+  const currentYearStyle = width / fontScale < MIN_WIDTH_FOR_WEEKDAY ? 'monthDay' : 'short';
+  const dateStyle = isSameYear(wallTime.date, today) ? currentYearStyle : 'monthDayYear';
 
   function openPicker(): void {
     Keyboard.dismiss();

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import { useController } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import {
   Banner,
   Button,
   Card,
-  FormTextField,
   IconButton,
   playHaptic,
   StackPage,
+  TextField,
   useConfirm,
   useToast,
 } from '@/components';
@@ -50,6 +52,8 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
     initial.draft,
     storedEntry,
   );
+  const note = useController({ control: form.control, name: 'note' });
+  const noteInputRef = useRef<TextInput>(null);
   const { entry, problem } = useDraftPreview(initial.id, draft);
   const closeWithoutAsking = useDiscardGuard(isDirty);
   const saveEntry = useSaveEntry();
@@ -73,7 +77,7 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
           { id: initial.id, baseDraft, draft: values, status },
           { onSuccess: finishSaving },
         ),
-      () => form.setFocus('note'),
+      () => noteInputRef.current?.focus(),
     )();
   }
 
@@ -149,13 +153,15 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
         onChange={(breaks) => setDraft({ ...draft, breaks })}
       />
       <Card>
-        <FormTextField
+        <TextField
           multiline
-          control={form.control}
-          name="note"
+          ref={noteInputRef}
           label={t('entries.editor.note')}
           placeholder={t('entries.editor.notePlaceholder')}
-          formatError={() =>
+          value={draft.note}
+          onChangeText={note.field.onChange}
+          error={
+            note.fieldState.error &&
             t('entries.editor.noteTooLong', {
               max: MAX_NOTE_LENGTH,
               length: draft.note.trim().length,

@@ -55,7 +55,8 @@ export function EntryRow({ entry }: { entry: WithSite<TimeEntry> }): ReactElemen
       <Row gap="md" style={styles.row}>
         <View style={[styles.stripe, { backgroundColor: entry.site?.color ?? colors.neutral }]} />
         <View style={styles.labels}>
-          <Text weight="semibold" numberOfLines={2}>
+          {/* Truncation would remove the suffix that marks a deleted site. */}
+          <Text weight="semibold" numberOfLines={entry.site?.deletedAt ? undefined : 2}>
             {getSiteName(entry.site, localization.t)}
           </Text>
           <Row wrap style={styles.details}>

@@ -79,7 +79,7 @@ export function PayPeriodScreen({ navigation, route }: TabScreenProps<'PayPeriod
             <UnrecordedVisits range={range} />
           </>
         }
-        footer={
+        summary={
           <>
             {isCompact && <Card>{earnings}</Card>}
             <SiteTotals

@@ -18,16 +18,16 @@ const MAX_UNGROUPED_DAY_COUNT = 31;
 interface PeriodDayListProps {
   days: PeriodDay[];
   onSelectDate: (date: LocalDate) => void;
-  /** Cards that scroll with the days, above and below them. */
   header: ReactNode;
-  footer: ReactNode;
+  /** Follows the days, or precedes them in a period that is too long to scroll past. */
+  summary: ReactNode;
 }
 
 export function PeriodDayList({
   days,
   onSelectDate,
   header,
-  footer,
+  summary,
 }: PeriodDayListProps): ReactElement {
   const { formatDate } = useLocalization();
   const { colors } = useTheme();
@@ -44,14 +44,16 @@ export function PeriodDayList({
       sections={sections}
       keyExtractor={(day) => day.date}
       initialNumToRender={18}
+      windowSize={9}
       ListHeaderComponent={
         <Stack>
           {header}
+          {isGrouped && summary}
           {/* An empty last child adds a gap below the header only when the header has content. */}
           <Stack />
         </Stack>
       }
-      ListFooterComponent={<Stack>{footer}</Stack>}
+      ListFooterComponent={isGrouped ? null : <Stack>{summary}</Stack>}
       renderSectionHeader={({ section: { month, data } }) =>
         month ? (
           <Stack style={{ backgroundColor: colors.background }}>

@@ -23,9 +23,13 @@ export function PeriodNavigator({ range, onChange }: PeriodNavigatorProps): Reac
     onChange(period);
   }
 
+  // No-break spaces leave the space after the dash as the only place to wrap.
+  const rangeText = formatDateRange(range, 'monthDayYear')
+    .replaceAll(' ', '\u00A0')
+    .replace('–\u00A0', '– ');
   const dates = (
     <Text weight="semibold" align="center">
-      {formatDateRange(range, 'monthDayYear')}
+      {rangeText}
     </Text>
   );
   return (

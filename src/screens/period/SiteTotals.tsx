@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ColorDot, ListGroup, ListRow, Text } from '@/components';
 import { formatDecimalHours, formatDuration } from '@/domain/duration';
@@ -25,27 +25,36 @@ export function SiteTotals({ siteTotals, onSelectSite }: SiteTotalsProps): React
     );
   }
   return (
-    <ListGroup title={t('period.sheet.bySite')}>
-      {siteTotals.map(({ site, minutes }) => (
-        <ListRow
-          key={site?.id ?? 'noSite'}
-          leading={<ColorDot color={site?.color ?? colors.neutral} />}
-          title={getSiteName(site, t)}
-          chevron={false}
-          onPress={() => onSelectSite(site?.id ?? null)}
-          trailing={
-            <>
-              <Text tabular weight="semibold">
-                {formatDuration(minutes)}
-              </Text>
-              <Text tabular variant="caption" tone="secondary" align="right" style={styles.decimal}>
-                {formatDecimalHours(minutes)}
-              </Text>
-            </>
-          }
-        />
-      ))}
-    </ListGroup>
+    // A visible heading would often end up directly above the pinned total and seem to label it.
+    <View role="group" aria-label={t('period.sheet.bySite')}>
+      <ListGroup>
+        {siteTotals.map(({ site, minutes }) => (
+          <ListRow
+            key={site?.id ?? 'noSite'}
+            leading={<ColorDot color={site?.color ?? colors.neutral} />}
+            title={getSiteName(site, t)}
+            chevron={false}
+            onPress={() => onSelectSite(site?.id ?? null)}
+            trailing={
+              <>
+                <Text tabular weight="semibold">
+                  {formatDuration(minutes)}
+                </Text>
+                <Text
+                  tabular
+                  variant="caption"
+                  tone="secondary"
+                  align="right"
+                  style={styles.decimal}
+                >
+                  {formatDecimalHours(minutes)}
+                </Text>
+              </>
+            }
+          />
+        ))}
+      </ListGroup>
+    </View>
   );
 }
 

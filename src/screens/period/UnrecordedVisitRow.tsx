@@ -4,7 +4,7 @@ import { IconButton, ListRow, Row } from '@/components';
 import type { Timestamp, ZonedTime } from '@/domain/dates';
 import type { UnrecordedVisit } from '@/domain/detection/prompt';
 import { useClock } from '@/hooks/time';
-import { useLocalization } from '@/locales/LocalizationContext';
+import { useClockLocalization } from '@/hooks/today';
 
 interface UnrecordedVisitRowProps {
   visit: UnrecordedVisit;
@@ -17,7 +17,7 @@ export function UnrecordedVisitRow({
   onAdd,
   onDismiss,
 }: UnrecordedVisitRowProps): ReactElement {
-  const { t, formatDate, formatTimeRange } = useLocalization();
+  const { t, formatDate, formatTimeRange, formatClockTime } = useClockLocalization();
   const { getUtcOffsetMinutes } = useClock();
   const toPhoneTime = (at: Timestamp): ZonedTime => ({
     at,
@@ -26,11 +26,16 @@ export function UnrecordedVisitRow({
   const date = formatDate(visit.date, 'short');
   const times = formatTimeRange(toPhoneTime(visit.times.start), toPhoneTime(visit.times.end));
   const description = [visit.site.name, date, times].join(', ');
+  const lines = [date, times];
+  if (visit.unknownTimes.length > 0) lines.push(t('period.visits.estimated'));
+  else if (visit.times.shiftEnd !== undefined) {
+    lines.push(t('period.visits.endsShift', { time: formatClockTime(visit.times.shiftEnd) }));
+  }
   return (
     <ListRow
       stripeColor={visit.site.color}
       title={visit.site.name}
-      subtitle={`${date}\n${times}`}
+      subtitle={lines.join('\n')}
       trailing={
         <Row gap="none">
           <IconButton
