@@ -29,6 +29,8 @@ def create_celery(broker_url: str, key_prefix: str) -> Celery:
         },
         # A request that enqueues a task must fail before the app's 15 s timeout.
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
+        # By default a worker exits after 100 attempts, about 50 minutes into an outage.
+        broker_connection_max_retries=None,
         task_ignore_result=True,
         beat_schedule={
             name: {"task": name, "schedule": seconds, "options": {"expires": seconds}}

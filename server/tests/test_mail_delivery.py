@@ -1,9 +1,11 @@
 """Mail from the API through a Celery worker to a local SMTP server."""
 
 from dataclasses import replace
+from datetime import timedelta
 
 import pytest
 from celery.contrib.testing.worker import start_worker
+from celery.signals import task_revoked
 
 from app.config import RedisSettings
 from app.notifications.celery_mailer import CeleryMailer
@@ -63,6 +65,20 @@ def test_sign_in_email_is_retried_after_an_smtp_failure(client, smtp_inbox):
     wait_until(lambda: smtp_inbox.messages)
 
     assert smtp_inbox.recipients == [EMAIL]
+
+
+def test_retries_stop_when_the_email_expires(mailer, smtp_inbox):
+    smtp_inbox.failure_count = 1000
+    expired_flags = []
+
+    @task_revoked.connect
+    def record_revocation(expired, **_):
+        expired_flags.append(expired)
+
+    mailer.send_email(Email(EMAIL, "Subject", "Body"), expires_in=timedelta(seconds=1))
+    wait_until(lambda: expired_flags)
+
+    assert expired_flags == [True]
 
 
 def test_decision_email_arrives_after_an_smtp_outage(member, reviewer, celery, clock, smtp_inbox):

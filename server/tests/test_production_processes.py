@@ -50,15 +50,28 @@ def test_event_reaches_a_websocket_on_another_instance(member, reviewer, databas
         assert receive_message(websocket)["submissionId"] == submission["id"]
 
 
-def test_worker_delivers_a_sign_in_code(session_factory, database_url, variables, smtp_inbox):
-    port = find_free_port()
-    with (
-        run_module(WORKER_ARGUMENTS, database_url, **variables),
-        run_server(["app"], database_url, port, **variables),
-        create_http_client(port) as client,
-    ):
+class TestWorkerProcess:
+    @pytest.fixture
+    def client(self, session_factory, database_url, variables):
+        port = find_free_port()
+        with (
+            run_module(WORKER_ARGUMENTS, database_url, **variables),
+            run_server(["app"], database_url, port, **variables),
+            create_http_client(port) as client,
+        ):
+            yield client
+
+    def test_delivers_a_sign_in_code(self, client, smtp_inbox):
         request_code(client, "alex@example.com")
+
         wait_until(lambda: smtp_inbox.messages)
 
         code = extract_code(smtp_inbox.messages[0].get_content())
         assert verify_code(client, "alex@example.com", code).status_code == 200
+
+    def test_delivers_a_decision_email(self, member, reviewer, smtp_inbox):
+        reviewer.approve_submission(member.submit_week())
+
+        wait_until(lambda: smtp_inbox.messages)
+
+        assert smtp_inbox.recipients == [member.email]

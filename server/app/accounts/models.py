@@ -27,7 +27,7 @@ class Account(Base):
     )
     display_name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH), default="")
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
-    organization_id: Mapped[UUID | None] = mapped_column(ForeignKey("organizations.id"))
+    organization_id: Mapped[UUID | None] = mapped_column(ForeignKey(Organization.id))
     role: Mapped[Role | None]
     created_at: Mapped[datetime]
 

@@ -44,8 +44,8 @@ class Submission(Base):
     # A sequential key keeps inserts at the end of both tables; the client's `id` is random.
     row_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     id: Mapped[UUID] = mapped_column(unique=True)
-    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
-    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"))
+    organization_id: Mapped[UUID] = mapped_column(ForeignKey(Organization.id))
+    account_id: Mapped[UUID] = mapped_column(ForeignKey(Account.id, ondelete="CASCADE"))
     period_start: Mapped[dt.date]
     period_end: Mapped[dt.date]
     total_minutes: Mapped[int]
@@ -55,7 +55,7 @@ class Submission(Base):
     submitted_at: Mapped[dt.datetime]
     decided_at: Mapped[dt.datetime | None]
     reviewer_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("accounts.id", ondelete="SET NULL"), index=True
+        ForeignKey(Account.id, ondelete="SET NULL"), index=True
     )
 
     organization: Mapped[Organization] = relationship()
@@ -80,7 +80,7 @@ class SubmissionTombstone(Base):
     __tablename__ = "submission_tombstones"
 
     account_id: Mapped[UUID] = mapped_column(
-        ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True
+        ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
     )
     submission_id: Mapped[UUID] = mapped_column(primary_key=True)
     reason: Mapped[TombstoneReason]
