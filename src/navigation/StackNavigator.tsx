@@ -5,7 +5,10 @@ import { AccountScreen } from '@/screens/account/AccountScreen';
 import { JoinOrganizationScreen } from '@/screens/account/JoinOrganizationScreen';
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { BrandingScreen } from '@/screens/branding/BrandingScreen';
+import { ExportPreviewScreen } from '@/screens/documents/ExportPreviewScreen';
 import { ExportScreen } from '@/screens/documents/ExportScreen';
+import { InvoiceDetailsScreen } from '@/screens/documents/InvoiceDetailsScreen';
+import { InvoiceHistoryScreen } from '@/screens/documents/InvoiceHistoryScreen';
 import { EntryEditorScreen } from '@/screens/entries/EntryEditorScreen';
 import { OvertimeRulesScreen } from '@/screens/pay/OvertimeRulesScreen';
 import { RatesScreen } from '@/screens/pay/RatesScreen';
@@ -63,6 +66,9 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Schedule" component={ScheduleScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="InvoiceDetails" component={InvoiceDetailsScreen} />
+        <Stack.Screen name="ExportPreview" component={ExportPreviewScreen} />
+        <Stack.Screen name="InvoiceHistory" component={InvoiceHistoryScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
         <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />

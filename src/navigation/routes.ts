@@ -3,6 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DateRange, LocalDate } from '@/domain/dates';
+import type { DocumentRequest } from '@/domain/documents/documentRequest';
+import type { BilledWork } from '@/domain/documents/invoice';
 
 export type TabParamList = {
   Today: undefined;
@@ -34,6 +36,10 @@ export type StackParamList = {
   Schedule: undefined;
   PlannedShiftEditor: { plannedShiftId?: string; date?: LocalDate } | undefined;
   Export: { range?: DateRange } | undefined;
+  InvoiceDetails: { work: BilledWork };
+  /** `invoiceId` is set when `request` holds a recorded invoice, which can then be removed. */
+  ExportPreview: { request: DocumentRequest; invoiceId?: string };
+  InvoiceHistory: undefined;
   Account: undefined;
   JoinOrganization: undefined;
   Submissions: undefined;

@@ -1,1 +1,15 @@
-export const branding = {};
+export const branding = {
+  preview: 'The top of your invoices and timesheets',
+  sampleName: 'Your business',
+  sampleContact: 'Address, phone and email',
+  logo: 'Logo',
+  addLogo: 'Add a logo',
+  changeLogo: 'Change logo',
+  removeLogo: 'Remove logo',
+  invalidLogo: "That picture couldn't be used. Choose another one.",
+  name: 'Business name',
+  nameHint: 'Or your own name, if you work under it.',
+  contact: 'Contact details',
+  contactHint: 'Address, phone, email, and any license or tax number.',
+  saved: 'Business branding saved',
+};

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Row, Stack, Text } from '@/components';
+import { formatDecimalHours, formatDuration } from '@/domain/duration';
+import { useLocalization } from '@/locales/LocalizationContext';
+import { spacing } from '@/theme';
+
+interface TotalsCardProps {
+  label: string;
+  minutes: number;
+  /** Formatted money. Without it, the duration is the main figure. */
+  amount?: string | null;
+}
+
+export function TotalsCard({ label, minutes, amount }: TotalsCardProps): ReactElement {
+  const { t, formatMinutes } = useLocalization();
+  const duration = formatDuration(minutes);
+  const decimalHours = t('common.hours', { hours: formatDecimalHours(minutes) });
+  return (
+    <Card tone="primary" style={styles.card}>
+      <Row
+        accessible
+        wrap
+        role="group"
+        aria-label={[label, formatMinutes(minutes), amount].filter(Boolean).join(', ')}
+        justify="space-between"
+        style={styles.row}
+      >
+        <Stack gap="none">
+          <Text weight="semibold">{label}</Text>
+          <Text tabular variant="caption" tone="secondary">
+            {amount ? `${duration} · ${decimalHours}` : decimalHours}
+          </Text>
+        </Stack>
+        <Text tabular variant={amount ? 'heading' : 'figure'}>
+          {amount ?? duration}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+  row: { rowGap: 0 },
+});

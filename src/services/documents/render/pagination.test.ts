@@ -1,0 +1,19 @@
+import { paginateRows } from './pagination';
+
+const PAGE_HEIGHTS = { firstPage: 60, laterPage: 100, closing: 40 };
+
+describe('paginateRows', () => {
+  it.each([
+    ['keeps rows that fit on one page', [10, 10], [[10, 10]]],
+    ['moves the last row to the page of the closing block', [10, 20], [[10], [20]]],
+    ['uses the larger height on later pages', [60, 50, 50, 10], [[60], [50, 50], [10]]],
+    ['creates no empty page before an oversized row', [500, 10], [[500], [10]]],
+  ])('%s', (_, heights, expected) => {
+    const pages = paginateRows(
+      heights.map((height) => ({ height })),
+      PAGE_HEIGHTS,
+    );
+
+    expect(pages.map((rows) => rows.map((row) => row.height))).toEqual(expected);
+  });
+});

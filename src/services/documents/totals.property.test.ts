@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+
+import { addDays, MINUTE_MS } from '@/domain/dates';
+import { ROUNDING_INCREMENTS, ROUNDING_MODES } from '@/domain/rounding';
+import { sumBy } from '@/utils/collections';
+import { buildEntry } from '@test/builders';
+import {
+  CLIENT_NAME,
+  createDocumentApp,
+  draftInvoice,
+  shareCsv,
+  shareInvoice,
+  shareTimesheet,
+} from '@test/documents';
+
+import { getEarnings } from '../pay/earnings';
+import { getPeriodSheet } from '../period/periodSheet';
+
+/** Starts in the middle of most workweeks, and follows a week of entries that count toward overtime. */
+const RANGE = { start: '2027-01-06', end: '2027-01-20' };
+
+const shiftArbitrary = fc.record({
+  dayOffset: fc.integer({ min: -7, max: 16 }),
+  startHour: fc.constantFrom(6, 18),
+  minutes: fc.integer({ min: 1, max: 720 }),
+  breakPercent: fc.integer({ min: 0, max: 20 }),
+  isBreakUnpaid: fc.boolean(),
+  hasSiteRate: fc.boolean(),
+  rateCents: fc.option(fc.integer({ min: 725, max: 25_000 }), { freq: 2 }),
+});
+
+const scenarioArbitrary = fc.record({
+  settings: fc.record({
+    roundingMinutes: fc.constantFrom(...ROUNDING_INCREMENTS),
+    roundingMode: fc.constantFrom(...ROUNDING_MODES),
+    dailyOtHours: fc.constantFrom(null, 7.6, 8),
+    weeklyOtHours: fc.constantFrom(null, 12, 40),
+    otMultiplier: fc.constantFrom(1.333, 1.5, 2),
+    workweekStartDay: fc.integer({ min: 0, max: 6 }),
+    defaultRateCents: fc.integer({ min: 725, max: 25_000 }),
+  }),
+  siteRateCents: fc.integer({ min: 725, max: 25_000 }),
+  shifts: fc.uniqueArray(shiftArbitrary, {
+    selector: (shift) => `${shift.dayOffset} ${shift.startHour}`,
+    minLength: 10,
+    maxLength: 40,
+    size: 'max',
+  }),
+});
+
+type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+async function createScenarioApp({ settings, siteRateCents, shifts }: Scenario) {
+  const { app, siteId } = await createDocumentApp(settings);
+  const ratedSite = app.addSite({ clientName: CLIENT_NAME, rateCents: siteRateCents });
+  const entries = shifts.map((shift) => {
+    const startText = `${addDays(RANGE.start, shift.dayOffset)} ${shift.startHour}:00`;
+    const entry = buildEntry(startText, startText);
+    const { id, start } = entry;
+    const breakMs = Math.floor((shift.minutes * shift.breakPercent) / 100) * MINUTE_MS;
+    return {
+      ...entry,
+      end: start + shift.minutes * MINUTE_MS,
+      siteId: shift.hasSiteRate ? ratedSite.id : siteId,
+      rateCents: shift.rateCents,
+      breaks: breakMs > 0 ? [{ id, start, end: start + breakMs, unpaid: shift.isBreakUnpaid }] : [],
+    };
+  });
+  app.addEntries(...entries);
+  return app;
+}
+
+function sumDurations(texts: string[]) {
+  return sumBy(texts, (text) => {
+    const [hours = 0, minutes = 0] = text.split(':').map(Number);
+    return hours * 60 + minutes;
+  });
+}
+
+function sumCents(texts: string[]) {
+  return sumBy(texts, (text) => Number(text.replace(/\D/g, '')));
+}
+
+it('the sheet and every document have equal minutes, overtime and cents', async () => {
+  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+    const app = await createScenarioApp(scenario);
+    const range = RANGE;
+    const { totalMinutes } = getPeriodSheet(app.context, range);
+    const { overtimeMinutes, amountCents } = getEarnings(app.context, range)!;
+    fc.pre(totalMinutes > 0);
+
+    const { rows } = await shareCsv(app, { range });
+    expect(sumBy(rows, (row) => Number(row['Rounded minutes']))).toBe(totalMinutes);
+    expect(sumBy(rows, (row) => Number(row['Overtime minutes']))).toBe(overtimeMinutes);
+    expect(sumCents(rows.map((row) => row.Amount!))).toBe(amountCents);
+
+    const timesheet = await shareTimesheet(app, { range });
+    for (const selector of ['.item .hours', '.total .hours', '.total-hours dd']) {
+      expect(sumDurations(timesheet.readTexts(selector))).toBe(totalMinutes);
+    }
+    for (const selector of ['.item .overtime', '.total .overtime', '.overtime-hours dd']) {
+      expect(sumDurations(timesheet.readTexts(selector))).toBe(overtimeMinutes);
+    }
+    expect(sumCents(timesheet.readTexts('.earnings dd'))).toBe(amountCents);
+
+    const invoice = await shareInvoice(app, draftInvoice(app, { range }));
+    for (const selector of ['.item .quantity', '.total-hours dd']) {
+      expect(sumDurations(invoice.readTexts(selector))).toBe(totalMinutes);
+    }
+    expect(sumDurations(invoice.readTexts('.overtime-hours dd'))).toBe(overtimeMinutes);
+    for (const selector of ['.item .amount', '.net-amount dd', '.amount-due dd']) {
+      expect(sumCents(invoice.readTexts(selector))).toBe(amountCents);
+    }
+  });
+
+  await fc.assert(property, { seed: 20270108, numRuns: 25 });
+});
