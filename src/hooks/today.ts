@@ -1,11 +1,13 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp, toLocalDate } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/entry';
 import { getMinuteTick } from '@/domain/shiftTimer';
+import type { Site } from '@/domain/site';
 import type { Localization } from '@/locales/localization';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { formatClockRange, formatClockTime } from '@/services/shifts/timeText';
 import { toZonedTime } from '@/services/time';
 import {
+  findSelectableSite,
   getTodayOverview,
   type SiteSuggestion,
   type TodayOverview,
@@ -30,6 +32,12 @@ export interface ClockLocalization extends Localization {
 
 export function useTodayOverview(): TodayOverview {
   return useLocalQuery(['todayOverview', useToday()], getTodayOverview);
+}
+
+export function useSelectableSite(siteId: string | null): Site | null {
+  return useLocalQuery(['selectableSite', siteId], (context) =>
+    findSelectableSite(context, siteId),
+  );
 }
 
 /** Returns a time that changes when the timer of `runningEntry` reaches a new minute. */

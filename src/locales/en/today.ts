@@ -24,7 +24,7 @@ export const today = {
     siteLabel: '%{site}, fix the jobsite',
     started: 'Started',
     startHint: 'Changes the start time',
-    earned: '%{amount} earned',
+    earned: '%{amount}\u00A0earned',
     breakTotal: '%{duration} break',
     breakSince: 'Since %{time}',
     clockOut: 'Clock Out',

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, Icon, IconTile, Row, Stack, Text, Touchable } from '@/components';
 import type { Site } from '@/domain/site';
-import { useSites } from '@/hooks/sites';
-import type { TodayOverview } from '@/hooks/today';
+import { type TodayOverview, useSelectableSite } from '@/hooks/today';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { getSiteName } from '@/locales/siteName';
 import { radius, sizes, spacing, useTheme } from '@/theme';
@@ -64,11 +63,11 @@ export function OffClockCard({
   onClockInWithoutChoice,
 }: OffClockCardProps): ReactElement {
   const { t } = useLocalization();
-  const sites = useSites();
   const isNarrow = useIsNarrow();
-  const { suggestion } = overview;
+  const { suggestion, hasSites } = overview;
   const [siteId, setSiteId] = useState<string | null | undefined>(suggestion?.site.id);
-  const site = siteId === null || sites.length === 0 ? null : sites.find(({ id }) => id === siteId);
+  const storedSite = useSelectableSite(siteId ?? null) ?? undefined;
+  const site = siteId === null || !hasSites ? null : storedSite;
   const reason = siteId === suggestion?.site.id ? suggestion?.reason : undefined;
 
   if (isCompact) {

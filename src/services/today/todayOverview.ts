@@ -1,6 +1,7 @@
+import { findActiveSite, hasActiveSite } from '@/db/activeSite';
 import { findRunningEntry, listEntriesInDateRange } from '@/db/entries';
 import { findLatestEntry } from '@/db/latestEntry';
-import { attachSites, listActiveSites } from '@/db/sites';
+import { attachSites } from '@/db/sites';
 import type { DateRange, LocalDate, ZonedTime } from '@/domain/dates';
 import { getEndTime, isFinished, type TimeEntry } from '@/domain/entry';
 import { getPayPeriod } from '@/domain/payPeriod';
@@ -29,25 +30,26 @@ export interface TodayOverview {
   latestEnd: ZonedTime | null;
   /** The site that Clock In uses unless the user selects another. */
   suggestion: SiteSuggestion | null;
+  hasSites: boolean;
   /** True while there is neither a site nor an entry. */
   isEmpty: boolean;
 }
 
-/** Prefers the site that the phone is inside. Returns null when overlapping sites leave a doubt. */
-function suggestSite(
-  sites: Site[],
-  insideSiteIds: string[],
-  latestEntry: TimeEntry | null,
-): SiteSuggestion | null {
-  const latestSite = sites.find(({ id }) => id === latestEntry?.siteId);
-  const insideSites = sites.filter(({ id }) => insideSiteIds.includes(id));
-  if (insideSites.length === 0) return latestSite ? { site: latestSite, reason: 'latest' } : null;
-
-  const site = insideSites.find((item) => insideSites.length === 1 || item === latestSite);
-  return site ? { site, reason: 'inside' } : null;
+/** Returns null for a deleted site, which cannot take a new entry. */
+export function findSelectableSite({ db }: AppContext, siteId: string | null): Site | null {
+  return findActiveSite(db, siteId);
 }
 
-/** Reads one pay period of entries through indexes, however much history is stored. */
+/** Prefers the site that the phone is inside. Returns null when overlapping sites leave a doubt. */
+function suggestSite(context: AppContext, latestSiteId: string | null): SiteSuggestion | null {
+  const insideIds = listInsideSiteIds(context);
+  const insideId = insideIds.find((id) => insideIds.length === 1 || id === latestSiteId) ?? null;
+  const reason = insideIds.length > 0 ? 'inside' : 'latest';
+  const site = findSelectableSite(context, reason === 'inside' ? insideId : latestSiteId);
+  return site && { site, reason };
+}
+
+/** Reads one pay period of entries and only the sites that it names, however much is stored. */
 export function getTodayOverview(context: AppContext): TodayOverview {
   const { db, clock, settings } = context;
   const date = getToday(clock);
@@ -55,7 +57,7 @@ export function getTodayOverview(context: AppContext): TodayOverview {
   const periodEntries = listEntriesInDateRange(db, period);
   const runningEntry = findRunningEntry(db);
   const latestEntry = runningEntry ?? findLatestEntry(db);
-  const sites = listActiveSites(db);
+  const hasSites = hasActiveSite(db);
 
   const finishedToday = periodEntries.filter((entry) => entry.date === date && isFinished(entry));
   const todayEntries = attachSites(db, finishedToday.concat(runningEntry ?? [])).reverse();
@@ -67,7 +69,8 @@ export function getTodayOverview(context: AppContext): TodayOverview {
     todayEntries,
     runningEntry: todayEntries.find((entry) => entry.status === 'running') ?? null,
     latestEnd: latestEntry && isFinished(latestEntry) ? getEndTime(latestEntry) : null,
-    suggestion: suggestSite(sites, listInsideSiteIds(context), latestEntry),
-    isEmpty: sites.length === 0 && latestEntry === null,
+    suggestion: suggestSite(context, latestEntry?.siteId ?? null),
+    hasSites,
+    isEmpty: !hasSites && latestEntry === null,
   };
 }
