@@ -28,7 +28,9 @@ test('a pair pasted into the longitude field fills both fields', async ({ app })
 test('a pair typed key by key is saved in full', async ({ app }) => {
   await openSiteEditor(app, site.name, { sites: [site] });
 
-  await getField(app, 'sites.editor.lat').clear();
+  await getField(app, 'sites.editor.lat').focus();
+  // The field selects its text asynchronously after it gains focus.
+  await app.page.waitForFunction(() => String(getSelection()) === '45.55000');
   await getField(app, 'sites.editor.lat').pressSequentially('45.6231, -122.6765');
   await app.pressButton('Save site');
   await getRow(app, `${site.name},`).click();
