@@ -10,6 +10,7 @@ from app import health
 from app.accounts import router as accounts
 from app.auth import router as auth
 from app.body_limit import MAX_BODY_BYTES, BodyLimitMiddleware
+from app.cache_control import NoStoreMiddleware
 from app.context import AppContext
 from app.error_handlers import register_error_handlers
 from app.errors import ErrorResponse
@@ -56,6 +57,7 @@ def create_app(
         BodyLimitMiddleware,
         limits_by_path={app.url_path_for("upload_logo"): MAX_LOGO_BYTES + MAX_BODY_BYTES},
     )
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=allowed_origins,

@@ -32,6 +32,11 @@ def test_route_requires_a_valid_token(client, route):
     assert_error(call_route(User(client, "not.a.token"), route), 401, "unauthenticated")
 
 
+@pytest.mark.parametrize("route", ALL_ROUTES)
+def test_response_is_not_cacheable(reviewer, route):
+    assert call_route(reviewer, route).headers["Cache-Control"] == "no-store"
+
+
 @pytest.mark.parametrize("route", REVIEWER_ROUTES)
 @pytest.mark.usefixtures("submission")
 class TestReviewerRoute:

@@ -67,7 +67,7 @@ def leave_organization(
 async def get_logo(caller: CurrentCaller, context: Context) -> Response:
     """Returns a PNG of at most 512 by 512 pixels. Clients cache it by `logoVersion`."""
     content = await logos.read_logo(context, caller.require_membership().organization_id)
-    return Response(content, media_type="image/png", headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="image/png")
 
 
 @router.put(
