@@ -31,7 +31,11 @@ export function PositionSection({ sites, onMove }: PositionSectionProps): ReactE
             icon={isInside ? 'walk' : 'location'}
             iconColor={site.color}
             title={`${isInside ? 'Leave' : 'Arrive at'} ${site.name}`}
-            subtitle={isInside ? 'The phone is here now' : undefined}
+            subtitle={
+              isInside
+                ? 'The phone is here now. The notification follows 3 min after leaving.'
+                : undefined
+            }
             onPress={() => {
               void (isInside ? previewControls.leaveSites() : previewControls.moveTo(site));
               onMove();
