@@ -77,6 +77,17 @@ CREATE TABLE `invoices` (
 	`deleted_at` integer
 );
 --> statement-breakpoint
+CREATE TABLE `planned_shifts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`site_id` text NOT NULL,
+	`start_at` integer NOT NULL,
+	`end_at` integer NOT NULL,
+	`remind_min_before` integer,
+	FOREIGN KEY (`site_id`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `planned_shifts_start` ON `planned_shifts` (`start_at`);--> statement-breakpoint
+CREATE INDEX `planned_shifts_reminder_time` ON `planned_shifts` (start_at - remind_min_before * 60000);--> statement-breakpoint
 CREATE TABLE `sites` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
