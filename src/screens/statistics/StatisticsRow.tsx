@@ -12,7 +12,7 @@ export function StatisticsRow(): ReactElement {
     <ListRow
       icon="bar-chart"
       tone="success"
-      title={t('today.links.statistics')}
+      title={t('statistics.title')}
       trailing={!isPro && <ProBadge />}
       onPress={() => navigateWithPro('Statistics')}
     />
