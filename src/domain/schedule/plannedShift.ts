@@ -17,7 +17,7 @@ export function findDurationViolation(start: Timestamp, end: Timestamp): Duratio
 }
 
 const idSchema = z.string().min(1).max(64);
-const timestampSchema = z.int().min(0).max(Date.parse('9999-01-01'));
+const timestampSchema = z.int().min(Date.parse('0001-01-01')).max(Date.parse('9999-01-01'));
 
 /** Null means no reminder. */
 export const reminderLeadSchema = z.literal(REMINDER_LEAD_MINUTES).nullable();

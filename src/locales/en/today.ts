@@ -104,5 +104,4 @@ export const today = {
     title: "Today's entries",
     earlierStart: 'Your running shift counts toward %{date}, the day it started.',
   },
-  links: { schedule: 'Schedule', statistics: 'Statistics' },
 };

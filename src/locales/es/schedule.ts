@@ -1,3 +1,57 @@
 import type { Messages } from '../en';
 
-export const schedule: Messages['schedule'] = {};
+export const schedule: Messages['schedule'] = {
+  title: 'Agenda',
+  next: 'Próximo: %{start}',
+  today: 'Hoy',
+  showToday: 'Ir a hoy',
+  plan: 'Planear un turno',
+  comingUp: 'Próximos turnos',
+  nothingPlanned: 'Nada planeado',
+  emptyHint: 'Planea un turno y te avisamos antes de que empiece.',
+  nextDay: '%{times} (día siguiente)',
+  hasReminder: 'Recordatorio %{duration} antes',
+  noSites: {
+    title: 'Primero agrega una obra',
+    body: 'Luego planea los días que trabajarás ahí y recibe un recordatorio antes de cada turno.',
+    action: 'Agregar una obra',
+  },
+  notificationsOff: {
+    title: 'Los recordatorios de turnos están apagados',
+    action: 'Permitir notificaciones',
+  },
+  editor: {
+    newTitle: 'Nuevo turno',
+    editTitle: 'Editar turno',
+    site: 'Obra',
+    date: 'Fecha',
+    start: 'Inicio',
+    end: 'Fin',
+    nextDay: 'Día siguiente',
+    copyTitle: 'Planearlo también el',
+    throughFriday: 'Entre semana, hasta el viernes',
+    reminder: 'Recordatorio',
+    noReminder: 'Ninguno',
+    leadTime: '%{duration} antes',
+    remindsAtOnce: 'De inmediato',
+    alreadyStarted: 'Este turno ya empezó',
+    save: { one: 'Guardar turno', other: 'Guardar %{count} turnos' },
+    saved: { one: 'Turno guardado', other: '%{count} turnos guardados' },
+    delete: 'Eliminar turno',
+    deleted: 'Turno eliminado',
+    skipDate: 'Omitir el %{date}',
+    notFoundTitle: 'Este turno ya no existe',
+    notFoundBody: 'Se eliminó el turno o su obra.',
+  },
+  violations: {
+    endNotAfterStart: 'El fin debe ser después del inicio',
+    tooLong: 'Un turno puede durar 24 horas como máximo',
+    siteDeleted: 'Esta obra fue eliminada',
+    alreadyEnded: 'Ese horario ya pasó',
+    overlap: 'Se cruza con otro turno',
+  },
+  notification: {
+    title: '%{site}, %{time}',
+    body: 'Tu turno está planeado para el %{date}, %{times}',
+  },
+};

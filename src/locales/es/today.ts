@@ -106,5 +106,4 @@ export const today: Messages['today'] = {
     title: 'Registros de hoy',
     earlierStart: 'Tu turno en curso cuenta para el %{date}, el día en que empezó.',
   },
-  links: { schedule: 'Agenda', statistics: 'Estadísticas' },
 };

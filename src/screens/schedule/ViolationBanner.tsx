@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components';
+import { getWeekday } from '@/domain/dates';
+import { setCopyWeekdays, type ShiftDraft } from '@/domain/schedule/shiftDraft';
+import type { DraftViolation } from '@/domain/schedule/shiftViolation';
+import { useLocalization } from '@/locales/LocalizationContext';
+import { describePlannedShift } from '@/locales/plannedShiftText';
+
+interface ViolationBannerProps {
+  violation: DraftViolation;
+  draft: ShiftDraft;
+  onChange: (draft: ShiftDraft) => void;
+}
+
+/** Names the violation. For one that a copy causes, it offers to drop that copy. */
+export function ViolationBanner({
+  violation,
+  draft,
+  onChange,
+}: ViolationBannerProps): ReactElement {
+  const localization = useLocalization();
+  const { t, formatDate } = localization;
+  const skipAction = {
+    label: t('schedule.editor.skipDate', { date: formatDate(violation.date, 'heading') }),
+    onPress: () => onChange(setCopyWeekdays(draft, [getWeekday(violation.date)], false)),
+  };
+  return (
+    <Banner
+      tone="danger"
+      title={t(`schedule.violations.${violation.code}`)}
+      body={
+        violation.code === 'overlap'
+          ? describePlannedShift(violation.conflictingShift, localization)
+          : undefined
+      }
+      action={violation.date === draft.date ? undefined : skipAction}
+    />
+  );
+}
