@@ -12,6 +12,8 @@ export function buildBackup(overrides: Partial<Backup> = {}): Backup {
     settings: createDefaultSettings(US_LOCALE),
     sites: [],
     entries: [],
+    plannedShifts: [],
+    invoices: [],
     ...overrides,
   };
 }

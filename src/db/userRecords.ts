@@ -5,8 +5,11 @@ import type { RecordCounts, UserRecords } from '@/domain/backup/backupSchema';
 
 import type { Database } from './database';
 import { listEntriesWhere } from './entries';
+import { listAllInvoices } from './invoices';
 import { detectionEvents, notificationRecords, sitePresence } from './schema/detection';
 import { breaks, entries } from './schema/entries';
+import { invoices } from './schema/invoices';
+import { plannedShifts } from './schema/plannedShifts';
 import { sites } from './schema/sites';
 
 /** Keeps each statement under SQLite's limit of 32,766 parameters. */
@@ -17,6 +20,8 @@ const TABLES_IN_DELETE_ORDER = [
   notificationRecords,
   sitePresence,
   detectionEvents,
+  invoices,
+  plannedShifts,
   breaks,
   entries,
   sites,
@@ -42,6 +47,8 @@ export function countUserRecords(db: Database): RecordCounts {
   return {
     sites: countRows(db, sites, isNull(sites.deletedAt)),
     entries: countRows(db, entries),
+    plannedShifts: countRows(db, plannedShifts),
+    invoices: countRows(db, invoices, isNull(invoices.deletedAt)),
   };
 }
 
@@ -49,6 +56,12 @@ export function readUserRecords(db: Database): UserRecords {
   return {
     sites: db.select().from(sites).orderBy(sites.createdAt, sites.id).all(),
     entries: listEntriesWhere(db, undefined),
+    plannedShifts: db
+      .select()
+      .from(plannedShifts)
+      .orderBy(plannedShifts.start, plannedShifts.id)
+      .all(),
+    invoices: listAllInvoices(db).reverse(),
   };
 }
 
@@ -65,6 +78,8 @@ export function replaceUserRecords(db: Database, records: UserRecords): void {
   insertRows(db, sites, records.sites);
   insertRows(db, entries, records.entries);
   insertRows(db, breaks, breakRows);
+  insertRows(db, plannedShifts, records.plannedShifts);
+  insertRows(db, invoices, records.invoices);
 }
 
 /** Rewrites the file without its free pages, which still hold deleted rows. Not in a transaction. */

@@ -53,13 +53,17 @@ function findInconsistentEntry(entries: TimeEntry[]): FieldPath | null {
 }
 
 /** Checks the rules that span several fields or records. Returns the first violation's path. */
-export function findInconsistency({ sites, entries }: UserRecords): FieldPath | null {
+export function findInconsistency(records: UserRecords): FieldPath | null {
+  const { sites, entries, plannedShifts, invoices } = records;
   const siteIds = new Set(sites.map((site) => site.id));
   const breaks = entries.flatMap((entry) => entry.breaks);
   return (
     findDuplicateId('sites', sites) ??
     findDuplicateId('entries', entries) ??
     findDuplicateId('breaks', breaks) ??
+    findDuplicateId('plannedShifts', plannedShifts) ??
+    findDuplicateId('invoices', invoices) ??
+    findUnknownSiteId('plannedShifts', plannedShifts, siteIds) ??
     findUnknownSiteId('entries', entries, siteIds) ??
     findInconsistentEntry(entries)
   );

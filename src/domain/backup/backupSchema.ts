@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { invoiceSchema } from '../documents/invoice';
 import { ENTRY_SOURCES, ENTRY_STATUSES, MAX_NOTE_LENGTH, type TimeEntry } from '../entry';
+import { plannedShiftSchema } from '../schedule/plannedShift';
 import { rateCentsSchema, settingsSchema } from '../settings';
 import { MAX_NAME_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M, type Site, SITE_COLORS } from '../site';
 
@@ -64,6 +66,8 @@ export const backupSchema = backupHeaderSchema.extend({
   settings: settingsSchema,
   sites: z.array(siteSchema),
   entries: z.array(entrySchema),
+  plannedShifts: z.array(plannedShiftSchema),
+  invoices: z.array(invoiceSchema),
 });
 
 export type Backup = z.infer<typeof backupSchema>;

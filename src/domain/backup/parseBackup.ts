@@ -43,10 +43,12 @@ export function parseBackup(text: string): BackupParseResult {
   return validateBackup(json);
 }
 
-/** Counts what the user would see after a restore, which leaves out deleted sites. */
-export function countBackupRecords({ sites, entries }: UserRecords): RecordCounts {
+/** Counts what the user would see after a restore, which leaves out deleted records. */
+export function countBackupRecords(records: UserRecords): RecordCounts {
   return {
-    sites: sites.filter((site) => site.deletedAt === null).length,
-    entries: entries.length,
+    sites: records.sites.filter((site) => site.deletedAt === null).length,
+    entries: records.entries.length,
+    plannedShifts: records.plannedShifts.length,
+    invoices: records.invoices.filter((invoice) => invoice.deletedAt === null).length,
   };
 }

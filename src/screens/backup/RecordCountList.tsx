@@ -7,6 +7,8 @@ import { useLocalization } from '@/locales/LocalizationContext';
 const RECORD_TYPES = [
   { key: 'entries', icon: 'list', tone: 'primary' },
   { key: 'sites', icon: 'location', tone: 'info' },
+  { key: 'plannedShifts', icon: 'calendar-number', tone: 'warning' },
+  { key: 'invoices', icon: 'receipt', tone: 'success' },
 ] as const;
 
 interface RecordCountListProps extends Pick<ListGroupProps, 'title' | 'footnote'> {
