@@ -29,6 +29,20 @@ describe('calendar arithmetic', () => {
 });
 
 describe('createOffsetLookup', () => {
+  it.each(['h11', 'h12', 'h24'] as const)('is correct when the runtime forces %s', (hourCycle) => {
+    const { DateTimeFormat } = Intl;
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle }),
+      );
+    const getOffset = createOffsetLookup('America/Los_Angeles');
+
+    const offsets = Array.from({ length: 24 }, (_, hour) => getOffset(Date.UTC(2027, 0, 4, hour)));
+
+    expect(offsets).toEqual(Array(24).fill(-480));
+  });
+
   it.each([
     ['America/Los_Angeles', '2027-03-14T09:59:59Z', -480],
     ['America/Los_Angeles', '2027-03-14T10:00:00Z', -420],
