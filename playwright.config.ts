@@ -24,7 +24,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'e2e', testMatch: '*.spec.ts', testIgnore: 'accessibility.spec.ts' },
+    { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
   webServer: previewUrl

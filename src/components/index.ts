@@ -26,6 +26,7 @@ export * from './lists/ListGroup';
 export * from './lists/ListGroupItem';
 export * from './lists/ListRow';
 export * from './lists/OptionRow';
+export * from './lists/PressableRow';
 export * from './lists/RadioRow';
 export * from './lists/SectionHeading';
 export * from './lists/SwitchRow';

@@ -85,4 +85,6 @@ export function replaceUserRecords(db: Database, records: UserRecords): void {
 /** Rewrites the file without its free pages, which still hold deleted rows. Not in a transaction. */
 export function vacuumDatabase(db: Database): void {
   db.run(sql`VACUUM`);
+  // The write-ahead log holds them too. `all` consumes the result row, which ends the statement.
+  db.all(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }

@@ -63,7 +63,12 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Rates" component={RatesScreen} />
         <Stack.Screen name="OvertimeRules" component={OvertimeRulesScreen} />
         <Stack.Screen name="Branding" component={BrandingScreen} />
-        <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        {/* A full-screen back swipe would compete with dragging across a chart. */}
+        <Stack.Screen
+          name="Statistics"
+          component={StatisticsScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Schedule" component={ScheduleScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="InvoiceDetails" component={InvoiceDetailsScreen} />
