@@ -108,6 +108,8 @@ export const documents = {
     decimal: 'Decimal',
     decimalHours: 'Decimal hours',
     totalHours: 'Total hours',
+    regular: 'Regular',
+    overtime: 'Overtime',
     includedOvertime: 'Overtime included',
     dayTotal: 'Day total',
     siteTotal: 'Jobsite total',

@@ -114,6 +114,8 @@ export const documents: Messages['documents'] = {
     decimal: 'Decimal',
     decimalHours: 'Horas decimales',
     totalHours: 'Total de horas',
+    regular: 'Horas normales',
+    overtime: 'Horas extra',
     includedOvertime: 'Extra incluidas',
     dayTotal: 'Total del día',
     siteTotal: 'Total de obra',

@@ -9,16 +9,10 @@ import {
 import { formatDuration } from '@/domain/duration';
 import { describeTerms, formatFactor } from '@/locales/invoiceText';
 import type { Localization } from '@/locales/localization';
+import { groupBy } from '@/utils/collections';
 import { html } from '@/utils/html';
 
-import {
-  type Block,
-  renderField,
-  renderLines,
-  renderTableRow,
-  type Table,
-  type TableRow,
-} from './blocks';
+import { type Block, renderField, renderLines, type Table, type TableRow } from './blocks';
 import { renderPagedDocument } from './page';
 import { estimateTextHeight, getContentSize, getPageLayout } from './pageMetrics';
 
@@ -53,7 +47,7 @@ function createLineRow(
   const { t, formatDate, formatMoney } = localization;
   const { otMultiplier } = line;
   const rate = formatMoney(line.rateCents, currency);
-  const kindLabel = t(otMultiplier === null ? 'pay.earnings.regular' : 'pay.earnings.overtime');
+  const kindLabel = t(otMultiplier === null ? 'documents.pdf.regular' : 'documents.pdf.overtime');
   return {
     kind: 'item',
     note: line.note,
@@ -132,7 +126,7 @@ export function renderInvoice(
   localization: Localization,
 ): string {
   const table = createTable(localization);
-  const rows = invoice.lines.map((line) => createLineRow(line, invoice.currency, localization));
+  const linesByEntry = [...groupBy(invoice.lines, (line) => line.entryId).values()];
   return renderPagedDocument(
     {
       branding,
@@ -140,7 +134,9 @@ export function renderInvoice(
       subtitle: invoice.number,
       opening: renderOpening(invoice, table.widthPx, localization),
       table,
-      rows: rows.map((row) => renderTableRow(table, row)),
+      rowGroups: linesByEntry.map((lines) =>
+        lines.map((line) => createLineRow(line, invoice.currency, localization)),
+      ),
       closing: renderClosing(invoice, localization),
     },
     localization,

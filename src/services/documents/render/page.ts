@@ -3,7 +3,15 @@ import type { Language } from '@/domain/locale';
 import type { Localization } from '@/locales/localization';
 import { html, type Html } from '@/utils/html';
 
-import { type Block, joinBlocks, renderLetterhead, renderTableHead, type Table } from './blocks';
+import {
+  type Block,
+  joinBlocks,
+  renderLetterhead,
+  renderTableHead,
+  renderTableRow,
+  type Table,
+  type TableRow,
+} from './blocks';
 import { getContentSize, getPageLayout } from './pageMetrics';
 import { paginateRows } from './pagination';
 import { BASE_STYLES, PREVIEW_STYLES } from './styles';
@@ -11,6 +19,7 @@ import { BASE_STYLES, PREVIEW_STYLES } from './styles';
 /** Allows for labels of two lines. */
 const TABLE_HEAD_HEIGHT_PX = 45;
 const PAGE_HEADER_HEIGHT_PX = 28;
+const MAX_GROUP_HEIGHT_PX = 240;
 
 interface HtmlDocument {
   language: Language;
@@ -25,7 +34,8 @@ export interface PagedDocument {
   subtitle: string;
   opening: Block;
   table: Table<string>;
-  rows: Block[];
+  /** Each group stays on one page, unless it is taller than `MAX_GROUP_HEIGHT_PX`. */
+  rowGroups: TableRow<string>[][];
   closing: Block;
 }
 
@@ -49,13 +59,18 @@ export function renderHtmlDocument({ language, title, styles, body }: HtmlDocume
  * when it prints, so the page breaks are calculated here.
  */
 export function renderPagedDocument(
-  { branding, title, subtitle, opening, table, rows, closing }: PagedDocument,
+  { branding, title, subtitle, opening, table, rowGroups, closing }: PagedDocument,
   { t, language, device }: Localization,
 ): string {
   const layout = getPageLayout(device);
   const { width, height } = getContentSize(layout);
   const firstHeader = joinBlocks([renderLetterhead(branding, title, subtitle), opening]);
   const fullTitle = [title, subtitle, branding.businessName].filter(Boolean).join(' · ');
+  const rows = rowGroups.flatMap((group) => {
+    const blocks = group.map((row) => renderTableRow(table, row));
+    const joinedBlock = joinBlocks(blocks);
+    return joinedBlock.height > MAX_GROUP_HEIGHT_PX ? blocks : [joinedBlock];
+  });
   const pages = paginateRows(rows, {
     firstPage: height - firstHeader.height - TABLE_HEAD_HEIGHT_PX,
     laterPage: height - PAGE_HEADER_HEIGHT_PX - TABLE_HEAD_HEIGHT_PX,

@@ -7,7 +7,7 @@ import type { Localization } from '@/locales/localization';
 import { sumBy } from '@/utils/collections';
 import { html } from '@/utils/html';
 
-import { type Block, joinBlocks, renderField, renderLines, renderTableRow } from './blocks';
+import { type Block, renderField, renderLines } from './blocks';
 import { renderPagedDocument } from './page';
 import { estimateTextHeight } from './pageMetrics';
 import { createTimesheetRowGroups, createTimesheetTable } from './timesheetRows';
@@ -24,8 +24,8 @@ function renderSummary(
   const fields = [
     renderField('total-hours emphasis', t('documents.pdf.totalHours'), formatDuration(minutes)),
     renderField('decimal-hours', t('documents.pdf.decimalHours'), formatDecimalHours(minutes)),
-    renderField('regular-hours', t('pay.earnings.regular'), formatDuration(regularMinutes)),
-    renderField('overtime-hours', t('pay.earnings.overtime'), formatDuration(overtimeMinutes)),
+    renderField('regular-hours', t('documents.pdf.regular'), formatDuration(regularMinutes)),
+    renderField('overtime-hours', t('documents.pdf.overtime'), formatDuration(overtimeMinutes)),
     earnings && renderField('earnings', t('pay.earnings.amount'), earnings),
   ];
   return { height: SUMMARY_HEIGHT_PX, markup: html`<dl class="summary">${fields}</dl>` };
@@ -72,9 +72,7 @@ export function renderTimesheet(
       subtitle: formatDateRange(range, 'monthDayYear'),
       opening: renderSummary(totals, earnings, localization),
       table,
-      rows: createTimesheetRowGroups(entries, localization).map((rows) =>
-        joinBlocks(rows.map((row) => renderTableRow(table, row))),
-      ),
+      rowGroups: createTimesheetRowGroups(entries, localization),
       closing: renderClosing(footnotes.filter(Boolean).join('\n'), table.widthPx, localization),
     },
     localization,

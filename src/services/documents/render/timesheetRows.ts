@@ -73,16 +73,11 @@ function createEntryRow(entry: PricedEntry, localization: Localization): Row {
   };
 }
 
-function createDayGroups(entries: PricedEntry[], localization: Localization): Row[][] {
-  const groups = entries.map((entry) => [createEntryRow(entry, localization)]);
-  if (entries.length > 1) {
-    const cells = {
-      site: localization.t('documents.pdf.dayTotal'),
-      ...createDurationCells(entries),
-    };
-    groups.at(-1)?.push({ kind: 'subtotal', cells });
-  }
-  return groups;
+function createDayRows(entries: PricedEntry[], localization: Localization): Row[] {
+  const rows = entries.map((entry) => createEntryRow(entry, localization));
+  if (rows.length === 1) return rows;
+  const cells = { site: localization.t('documents.pdf.dayTotal'), ...createDurationCells(entries) };
+  return [...rows, { kind: 'subtotal', cells }];
 }
 
 function createSiteTotalRows(entries: PricedEntry[], localization: Localization): Row[] {
@@ -98,16 +93,16 @@ function createSiteTotalRows(entries: PricedEntry[], localization: Localization)
   }));
 }
 
-/** Returns the table's rows in groups that stay on one page: a total stays with the row above it. */
+/** Returns one group of rows per day, then the totals. */
 export function createTimesheetRowGroups(
   entries: PricedEntry[],
   localization: Localization,
 ): Row[][] {
   const entriesByDate = [...groupBy(entries, (entry) => entry.date).values()];
   const groups = [
-    ...entriesByDate.flatMap((dayEntries) => createDayGroups(dayEntries, localization)),
-    ...createSiteTotalRows(entries, localization).map((row) => [row]),
-  ];
+    ...entriesByDate.map((dayEntries) => createDayRows(dayEntries, localization)),
+    createSiteTotalRows(entries, localization),
+  ].filter((rows) => rows.length > 0);
   const cells = { date: localization.t('documents.total'), ...createDurationCells(entries) };
   groups.at(-1)?.push({ kind: 'total', cells });
   return groups;
