@@ -1,3 +1,4 @@
+import { upsertPlannedShift } from '@/db/plannedShifts';
 import { findSite, upsertSite } from '@/db/sites';
 import {
   addDays,
@@ -7,14 +8,17 @@ import {
   type ZonedTime,
 } from '@/domain/dates';
 import { createRunningEntry, type FinishedEntry, finishEntry } from '@/domain/entry';
+import type { PlannedShift } from '@/domain/schedule/plannedShift';
 import { DEFAULT_RADIUS_M, type Site, SITE_COLORS } from '@/domain/site';
 import { commitChange } from '@/services/commitChange';
 import type { AppContext } from '@/services/context';
 import { validateEntry, writeEntry } from '@/services/entryWrites';
+import { findShiftViolation } from '@/services/schedule/shiftValidation';
 import { updateSettings } from '@/services/settings';
 import { getToday } from '@/services/time';
 
 const HISTORY_DAY_COUNT = 60;
+const PLANNED_DAY_COUNT = 7;
 
 function defineSite(index: 0 | 1 | 2 | 3, name: string, overrides: Partial<Site> = {}): Site {
   return {
@@ -89,7 +93,20 @@ function createEntry(context: AppContext, date: LocalDate, shift: SampleShift): 
   );
 }
 
-/** Adds four sites, pay settings and entries up to yesterday, around any existing entries. */
+/** The shifts have no reminders, so that moving the preview's clock raises no notification. */
+function addPlannedShifts(context: AppContext): void {
+  for (let daysAhead = 1; daysAhead <= PLANNED_DAY_COUNT; daysAhead++) {
+    const date = addDays(getToday(context.clock), daysAhead);
+    for (const sampleShift of SHIFTS_BY_WEEKDAY[getWeekday(date)] ?? []) {
+      const { id, start, end } = createEntry(context, date, sampleShift);
+      const siteId = sampleShift.site.id;
+      const shift: PlannedShift = { id, siteId, start, end, remindMinBefore: null };
+      if (findShiftViolation(context, shift) === null) upsertPlannedShift(context.db, shift);
+    }
+  }
+}
+
+/** Adds four sites, pay settings, past entries and a planned week, around any existing records. */
 export async function loadSampleData(context: AppContext): Promise<void> {
   commitChange(context, (db) => {
     for (const site of Object.values(SAMPLE_SITES)) {
@@ -102,6 +119,7 @@ export async function loadSampleData(context: AppContext): Promise<void> {
         if (validateEntry(context, entry) === null) writeEntry(context, entry);
       }
     }
+    addPlannedShifts(context);
   });
   await updateSettings(context, {
     defaultRateCents: 3000,

@@ -1,8 +1,10 @@
 import { listEntriesWhere, upsertEntry } from '@/db/entries';
+import { upsertPlannedShift } from '@/db/plannedShifts';
 import { upsertSite } from '@/db/sites';
 import { SECOND_MS, type Timestamp } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/entry';
 import type { PermissionStatus } from '@/domain/permissions';
+import type { PlannedShift } from '@/domain/schedule/plannedShift';
 import type { Settings } from '@/domain/settings';
 import type { Coordinates, Site } from '@/domain/site';
 import { commitChange } from '@/services/commitChange';
@@ -51,14 +53,21 @@ async function moveTo(position: Coordinates): Promise<void> {
 export interface SeedData {
   sites?: Site[];
   entries?: TimeEntry[];
+  plannedShifts?: PlannedShift[];
   settings?: Partial<Settings>;
 }
 
-async function seedData({ sites = [], entries = [], settings = {} }: SeedData): Promise<void> {
+async function seedData({
+  sites = [],
+  entries = [],
+  plannedShifts = [],
+  settings = {},
+}: SeedData): Promise<void> {
   const context = await loadContext();
   commitChange(context, (db) => {
     sites.forEach((site) => upsertSite(db, site));
     entries.forEach((entry) => upsertEntry(db, entry));
+    plannedShifts.forEach((shift) => upsertPlannedShift(db, shift));
   });
   await updateSettings(context, settings);
 }

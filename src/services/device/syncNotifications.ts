@@ -5,11 +5,13 @@ import { listLongShiftReminders } from './longShiftReminder';
 import { configureNotifications } from './messageNotification';
 import { listPromptNotifications } from './promptNotifications';
 import { reconcileNotifications } from './reconcileNotifications';
+import { listPlannedShiftReminders } from '../schedule/reminders';
 
 /** Each source lists the notifications that should now be scheduled or presented. */
 const NOTIFICATION_SOURCES: ((context: AppContext) => NotificationRequest[])[] = [
   listPromptNotifications,
   listLongShiftReminders,
+  listPlannedShiftReminders,
 ];
 
 export async function syncNotifications(context: AppContext): Promise<void> {
