@@ -75,6 +75,7 @@ const config: ExpoConfig = {
     // Listed first because plugins edit the native files in reverse order.
     './plugins/withoutUnusedCapabilities.ts',
     './plugins/withQuickActionDelivery.ts',
+    './plugins/withPrivateWidgetImages.ts',
     [
       'expo-splash-screen',
       {

@@ -33,8 +33,9 @@ async function runChecks(names: string[]): Promise<void> {
   try {
     for (const name of names) {
       const runCheck = CHECKS.get(name);
-      if (!runCheck)
+      if (!runCheck) {
         throw new Error(`Unknown check ${name}, expected one of ${[...CHECKS.keys()]}`);
+      }
       await runCheck(temporaryDirectory);
       console.log(`Native ${name}: passed`);
     }

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
+import { checkExportedProviders } from './androidProviders';
 import { runAutolinking } from './expoCli';
 import { BUILD_SETTINGS } from './prebuild';
 
@@ -95,4 +96,5 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
       .map(readManifest),
   );
   assert.deepEqual(mergePermissions([appManifest, ...libraryManifests]), EXPECTED_PERMISSIONS);
+  checkExportedProviders([appManifest, ...libraryManifests], projectDirectory);
 }
