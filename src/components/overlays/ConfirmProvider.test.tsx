@@ -29,7 +29,7 @@ it.each([
   const onAnswer = renderConfirmation();
 
   fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(500);
+  await advanceTimers(1000);
 
   expect(onAnswer.mock.calls).toEqual([[expected]]);
   expect(screen.queryByText('Delete site?')).toBeNull();
@@ -49,7 +49,7 @@ it('confirms only the latest of two requests', async () => {
   fireEvent.press(screen.getByText('Ask'));
 
   fireEvent.press(screen.getByText('Delete'));
-  await advanceTimers(500);
+  await advanceTimers(1000);
 
   expect(onAnswer.mock.calls).toEqual([[false], [true]]);
 });

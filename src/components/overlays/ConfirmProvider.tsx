@@ -9,7 +9,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmStateContext } from './ConfirmOutlet';
 import { type ConfirmOptions, ConfirmSheet } from './ConfirmSheet';
@@ -36,7 +35,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   const latestResolveRef = useRef<ConfirmRequest['resolve']>(null);
 
   const confirm = useCallback<Confirm>((options) => {
-    Keyboard.dismiss();
     latestResolveRef.current?.(false);
     return new Promise((resolve) => {
       latestResolveRef.current = resolve;

@@ -3,6 +3,7 @@ import { type AccessibilityRole, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { type SheetContentProps, SheetPanel } from './SheetPanel';
+import { usePresentationRetry } from './usePresentationRetry';
 import { ParentSheetContext, useSheetPresentation } from './useSheetPresentation';
 
 export interface SheetProps extends SheetContentProps {
@@ -17,8 +18,10 @@ export function SheetModal({ visible, onClosed, ...contentProps }: SheetProps): 
     visible,
     onClosed,
   );
+  const { retryCount, cancelRetry } = usePresentationRetry(isPresented);
   return (
     <Modal
+      key={retryCount}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -28,6 +31,7 @@ export function SheetModal({ visible, onClosed, ...contentProps }: SheetProps): 
       aria-label={contentProps.title}
       visible={isPresented}
       onRequestClose={() => contentProps.onClose()}
+      onShow={cancelRetry}
       onDismiss={finishDismissal}
     >
       <ParentSheetContext value={contextValue}>

@@ -8,15 +8,21 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { Keyboard, Platform } from 'react-native';
 
 import { TRANSITION_MS } from '@/theme';
 
-import { registerClosingSheet, runAfterSheetsClose } from './sheetQueue';
+import { enqueueSheet, registerClosingSheet } from './sheetQueue';
 
-/** Ends a dismissal for which Modal sends no `onDismiss` event, as on Android. */
-const DISMISS_TIMEOUT_MS = 120;
+/**
+ * Ends a dismissal for which Modal sends no `onDismiss` event, as on Android. iOS sends it for every
+ * Modal that it presented, and the timeout must not precede it while the main thread is busy.
+ */
+const DISMISS_TIMEOUT_MS = Platform.OS === 'ios' ? 600 : 120;
 
 interface ParentSheet {
+  /** 0 for a sheet that is not nested in another. */
+  depth: number;
   isOpen: boolean;
   /** Keeps the parent presented until the returned function is called. */
   registerChild: () => () => void;
@@ -39,6 +45,7 @@ export function useSheetPresentation(visible: boolean, onClosed?: () => void): S
   const [phase, setPhase] = useState<'initial' | 'presented' | 'dismissing' | 'closed'>('initial');
   const [childCount, setChildCount] = useState(0);
   const isOpen = visible && (parent?.isOpen ?? true);
+  const depth = parent ? parent.depth + 1 : 0;
   const hasModal = phase === 'presented' || phase === 'dismissing';
   const isClosing = hasModal && !isOpen;
   const registerWithParent = parent?.registerChild;
@@ -57,8 +64,13 @@ export function useSheetPresentation(visible: boolean, onClosed?: () => void): S
   useEffect(() => (hasModal ? registerWithParent?.() : undefined), [hasModal, registerWithParent]);
 
   useEffect(() => {
-    if (isOpen) return runAfterSheetsClose(() => setPhase('presented'));
-  }, [isOpen]);
+    if (!isOpen) return;
+    return enqueueSheet(depth, () => {
+      // The keyboard of a field behind the sheet would cover it.
+      Keyboard.dismiss();
+      setPhase('presented');
+    });
+  }, [depth, isOpen]);
 
   useEffect(() => {
     if (!isClosing || childCount > 0) return;
@@ -73,6 +85,9 @@ export function useSheetPresentation(visible: boolean, onClosed?: () => void): S
     if (phase === 'closed') notifyClosed();
   }, [phase]);
 
-  const contextValue = useMemo(() => ({ isOpen, registerChild }), [isOpen, registerChild]);
+  const contextValue = useMemo(
+    () => ({ depth, isOpen, registerChild }),
+    [depth, isOpen, registerChild],
+  );
   return { isOpen, isPresented: phase === 'presented', contextValue, finishDismissal };
 }
