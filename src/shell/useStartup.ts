@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { AppContext, LoadAppContext } from '@/services/context';
 
@@ -19,5 +20,16 @@ export function useStartup(loadContext: LoadAppContext): Startup {
     );
   }, [loadContext]);
   useEffect(startApp, [startApp]);
+
+  // A region event can start the process before the first unlock, when iOS keeps its files encrypted.
+  const hasFailed = result !== null && 'error' in result;
+  useEffect(() => {
+    if (!hasFailed) return;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') startApp();
+    });
+    return () => subscription.remove();
+  }, [hasFailed, startApp]);
+
   return { result, retry: startApp };
 }
