@@ -1,6 +1,6 @@
 import type { DocumentFormat } from '@/domain/documents/documentRequest';
 import type { MessageKey } from '@/locales/translate';
-import { buildEntry, buildSite } from '@test/builders';
+import { buildEntry, buildSite, parseTime, TEST_DATE } from '@test/builders';
 
 import {
   chooseCurrentPeriod,
@@ -96,6 +96,12 @@ export const documentsScenes: Scenes = {
     await recordInvoice(app);
     await chooseCurrentPeriod(app);
     await waitForMessage(app, 'documents.invoice.billAgain');
+  },
+  async 'invoice-added-time'(app) {
+    await recordInvoice(app);
+    const entry = (await app.listEntries()).find(({ date }) => date === TEST_DATE)!;
+    await app.seedData({ entries: [{ ...entry, end: parseTime('16:30') }] });
+    await app.getText(app.t('documents.invoice.correct')).scrollIntoViewIfNeeded();
   },
   async 'invoice-details'(app) {
     await openExport(app, 'invoice', SAMPLE_DATA);

@@ -8,7 +8,7 @@ export const branding = {
   removeLogo: 'Remove logo',
   invalidLogo: "That picture couldn't be used. Choose another one.",
   name: 'Business name',
-  nameHint: 'Or your own name, if you work under it.',
+  nameHint: 'Your own name works too.',
   contact: 'Contact details',
   contactHint: 'Address, phone, email, and any license or tax number.',
   saved: 'Business branding saved',

@@ -56,10 +56,10 @@ export function EntryExportSelection({
 export function EntryExportFooter({ request }: EntryExportProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const { entryCount, totals } = useExportSummary(request);
+  const { entryCount, totals, omitsTime } = useExportSummary(request);
   return (
     <>
-      <TotalsCard label={t('documents.total')} minutes={totals.minutes} />
+      <TotalsCard label={t('documents.total')} minutes={totals.minutes} omitsTime={omitsTime} />
       <Button
         icon="eye-outline"
         label={t('documents.preview.title')}

@@ -11,6 +11,7 @@ import { OverlapWarning } from './OverlapWarning';
 import { SiteChecklist } from './SiteChecklist';
 import { TotalsCard } from './TotalsCard';
 import { UnassignedTimeLinks } from './UnassignedTimeLinks';
+import { UnbilledTimeWarnings } from './UnbilledTimeWarnings';
 import { UncountedTimeLinks } from './UncountedTimeLinks';
 import type { UpdateChoices } from './useExportChoices';
 
@@ -21,9 +22,9 @@ interface InvoiceSelectionProps {
 
 /** The sites of an invoice, and the time that it leaves out. */
 export function InvoiceSelection({ options, onChange }: InvoiceSelectionProps): ReactElement {
-  const { t, formatDate, formatMinutes } = useLocalization();
+  const { t } = useLocalization();
   const plan = useInvoicePlan(options);
-  const { siteTotals, earlierTime } = plan;
+  const { siteTotals } = plan;
   const { range, excludedSiteIds, includesInvoicedEntries } = options;
   return (
     <>
@@ -47,20 +48,7 @@ export function InvoiceSelection({ options, onChange }: InvoiceSelectionProps): 
           body={t('documents.invoice.emptyBody')}
         />
       )}
-      {earlierTime && (
-        <Banner
-          tone="warning"
-          title={t('documents.invoice.earlierTitle')}
-          body={t('documents.invoice.earlierBody', {
-            duration: formatMinutes(earlierTime.minutes),
-            date: formatDate(earlierTime.start, 'monthDayYear'),
-          })}
-          action={{
-            label: t('documents.invoice.includeEarlier'),
-            onPress: () => onChange({ range: { ...range, start: earlierTime.start } }),
-          }}
-        />
-      )}
+      <UnbilledTimeWarnings plan={plan} range={range} onChange={onChange} />
       <UnassignedTimeLinks siteTotals={plan.unassignedSites} range={range} />
       <UncountedTimeLinks time={plan.uncountedTime} />
     </>
@@ -71,11 +59,16 @@ export function InvoiceFooter({ options }: { options: InvoiceOptions }): ReactEl
   const { t } = useLocalization();
   const navigation = useNavigation();
   const formatCents = useMoneyFormatter();
-  const { work, totals } = useInvoicePlan(options);
+  const { work, totals, omitsTime } = useInvoicePlan(options);
   const amount = work && totals.amountCents !== null ? formatCents(totals.amountCents) : null;
   return (
     <>
-      <TotalsCard label={t('documents.pdf.subtotal')} minutes={totals.minutes} amount={amount} />
+      <TotalsCard
+        label={t(amount ? 'documents.pdf.subtotal' : 'documents.total')}
+        minutes={totals.minutes}
+        amount={amount}
+        omitsTime={omitsTime}
+      />
       <Button
         label={t('documents.options.continue')}
         disabled={!work}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Stack, Text } from '@/components';
+import { Card, Icon, Row, Stack, Text } from '@/components';
 import { formatDecimalHours, formatDuration } from '@/domain/duration';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing } from '@/theme';
@@ -11,14 +11,16 @@ interface TotalsCardProps {
   minutes: number;
   /** Formatted money. Without it, the duration is the main figure. */
   amount?: string | null;
+  /** Shows a warning, because the details may be scrolled out of view. */
+  omitsTime?: boolean;
 }
 
-export function TotalsCard({ label, minutes, amount }: TotalsCardProps): ReactElement {
+export function TotalsCard({ label, minutes, amount, omitsTime }: TotalsCardProps): ReactElement {
   const { t, formatMinutes } = useLocalization();
   const duration = formatDuration(minutes);
   const decimalHours = t('common.hours', { hours: formatDecimalHours(minutes) });
   return (
-    <Card tone="primary" style={styles.card}>
+    <Card tone="primary" gap="xs" style={styles.card}>
       <Row
         accessible
         wrap
@@ -37,6 +39,14 @@ export function TotalsCard({ label, minutes, amount }: TotalsCardProps): ReactEl
           {amount ?? duration}
         </Text>
       </Row>
+      {omitsTime && (
+        <Row gap="xs">
+          <Icon name="warning" tone="warning" size={14} />
+          <Text variant="caption" weight="medium" tone="warning">
+            {t('documents.options.omitsTime')}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }

@@ -24,6 +24,16 @@ export interface ExportSummary {
   /** Every site that can be selected, including the excluded ones. */
   siteTotals: SiteTotal[];
   uncountedTime: UncountedTime;
+  /** Whether time is left out for a reason other than the user's selection. */
+  omitsTime: boolean;
+}
+
+export function hasUncountedTime(time: UncountedTime): boolean {
+  return (
+    time.runningEntry !== null ||
+    time.unconfirmedEntries.length > 0 ||
+    time.unrecordedVisitDates.length > 0
+  );
 }
 
 export function findUncountedTime(
@@ -48,10 +58,12 @@ export function getExportSummary(context: AppContext, options: ExportOptions): E
   const entries = listPricedEntries(context, range);
   const selectedEntries = applyExportOptions(entries, options);
   const isSelected = (site: Site | null): boolean => !excludedSiteIds.includes(site?.id ?? null);
+  const uncountedTime = findUncountedTime(context, range, isSelected);
   return {
     entryCount: selectedEntries.length,
     totals: sumEarnings(selectedEntries),
     siteTotals: calculatePeriodTotals(range, entries).siteTotals,
-    uncountedTime: findUncountedTime(context, range, isSelected),
+    uncountedTime,
+    omitsTime: hasUncountedTime(uncountedTime),
   };
 }

@@ -8,6 +8,7 @@ import {
   WEEK_OPTIONS,
 } from '@test/documents';
 
+import { updateSettings } from '../settings';
 import { listClientOptions } from './invoicePlan';
 
 const SECOND_WEEK = { start: '2027-01-11', end: '2027-01-17' };
@@ -113,6 +114,37 @@ describe('getInvoicePlan', () => {
       start: '2027-01-09',
       minutes: 90,
     });
+  });
+
+  it('reports minutes added to an invoiced entry until the invoice is revised', async () => {
+    const { app, siteId } = await createDocumentApp();
+    const entry = buildEntry('7:00', '15:00', { siteId });
+    app.addEntries(entry);
+    await shareInvoice(app);
+    app.addEntries(
+      buildEntry('7:00', '16:00', { id: entry.id, siteId, updatedAt: app.context.clock.now() }),
+    );
+    expect(planInvoice(app, { range: SECOND_WEEK })).toMatchObject({
+      omitsTime: true,
+      addedTime: { invoice: { number: 'INV-0001' }, minutes: 60 },
+    });
+
+    await shareInvoice(app, draftInvoice(app, { includesInvoicedEntries: true }));
+
+    expect(planInvoice(app, { range: SECOND_WEEK })).toMatchObject({
+      omitsTime: false,
+      addedTime: null,
+    });
+  });
+
+  it('reports no added time after a change of rounding', async () => {
+    const { app, siteId } = await createDocumentApp();
+    app.addEntries(buildEntry('7:00', '14:53', { siteId }));
+    await shareInvoice(app);
+
+    await updateSettings(app.context, { roundingMinutes: 15 });
+
+    expect(planInvoice(app, { range: SECOND_WEEK }).addedTime).toBeNull();
   });
 
   it('reports time before the first invoice until that invoice is shared', async () => {

@@ -1,16 +1,12 @@
 import { getClientKey } from '@/domain/client';
 import { sumMinutes } from '@/domain/countedTime';
-import { addDays, type DateRange, type LocalDate } from '@/domain/dates';
+import type { DateRange } from '@/domain/dates';
 import {
   clipRangeToToday,
   createInvoiceLines,
   getDefaultInvoiceRange,
 } from '@/domain/documents/billedWork';
-import {
-  applyExportOptions,
-  type ExportOptions,
-  MAX_EXPORT_DAYS,
-} from '@/domain/documents/documentRequest';
+import { applyExportOptions, type ExportOptions } from '@/domain/documents/documentRequest';
 import { type BilledWork, collectEntryIds, type Invoice } from '@/domain/documents/invoice';
 import { selectClientInvoices } from '@/domain/documents/invoiceForm';
 import { type PricedEntry, sumEarnings } from '@/domain/earnings';
@@ -22,8 +18,9 @@ import type { AppContext } from '../context';
 import { listPricedEntries } from '../pay/pricedEntries';
 import { listClientNames } from '../sites/siteQueries';
 import { getToday } from '../time';
-import { type ExportSummary, findUncountedTime } from './exportSummary';
+import { type ExportSummary, findUncountedTime, hasUncountedTime } from './exportSummary';
 import { listInvoices } from './invoices';
+import { findUnbilledTime, type UnbilledTime } from './unbilledTime';
 
 export interface ClientOption {
   name: string;
@@ -36,7 +33,7 @@ export interface InvoiceOptions extends ExportOptions {
 }
 
 /** What an invoice would bill, and everything that it would leave out. */
-export interface InvoicePlan extends ExportSummary {
+export interface InvoicePlan extends ExportSummary, UnbilledTime {
   /** Null while there is nothing to bill or a selected site has no rate. */
   work: BilledWork | null;
   unratedSites: SiteTotal[];
@@ -46,8 +43,6 @@ export interface InvoicePlan extends ExportSummary {
   overlappingInvoices: Invoice[];
   /** The selected minutes that are on a recorded invoice. */
   invoicedMinutes: number;
-  /** The client's time before the range that is on no invoice. */
-  earlierTime: { start: LocalDate; minutes: number } | null;
 }
 
 /** Lists the clients, those with the most minutes in `range` first. */
@@ -74,24 +69,6 @@ function listClientEntries(
   clientName: string,
 ): PricedEntry[] {
   return listPricedEntries(context, range, { clientName }).filter((entry) => entry.minutes > 0);
-}
-
-/** Time before the client's first invoice is reported only while that invoice is being made. */
-function findEarlierTime(
-  context: AppContext,
-  { range, clientName }: InvoiceOptions,
-  clientInvoices: Invoice[],
-  invoicedIds: Set<string>,
-): InvoicePlan['earlierTime'] {
-  const [firstInvoicedDate] = clientInvoices.map((invoice) => invoice.periodStart).sort();
-  const start = firstInvoicedDate ?? addDays(range.end, 1 - MAX_EXPORT_DAYS);
-  if (start >= range.start) return null;
-  const entries = listClientEntries(
-    context,
-    { start, end: addDays(range.start, -1) },
-    clientName,
-  ).filter((entry) => !invoicedIds.has(entry.id));
-  return entries[0] ? { start: entries[0].date, minutes: sumMinutes(entries) } : null;
 }
 
 function createBilledWork(
@@ -124,13 +101,21 @@ export function getInvoicePlan(context: AppContext, options: InvoiceOptions): In
   const unassignedEntries = listPricedEntries(context, range).filter(
     ({ site }) => !site?.clientName,
   );
+  const uncountedTime = findUncountedTime(context, range, mayBelongToClient);
+  const { earlierTime, addedTime } = findUnbilledTime(context, clientName, range, invoices);
+  const uncorrectedTime = includesInvoicedEntries ? null : addedTime;
 
   return {
     work: createBilledWork(context, options, billedEntries),
     entryCount: billedEntries.length,
     totals: sumEarnings(billedEntries),
     siteTotals: calculatePeriodTotals(range, clientEntries.filter(isBillable)).siteTotals,
-    uncountedTime: findUncountedTime(context, range, mayBelongToClient),
+    uncountedTime,
+    omitsTime:
+      hasUncountedTime(uncountedTime) ||
+      unassignedEntries.length > 0 ||
+      earlierTime !== null ||
+      uncorrectedTime !== null,
     unratedSites: calculatePeriodTotals(range, unratedEntries).siteTotals,
     unassignedSites: calculatePeriodTotals(range, unassignedEntries).siteTotals,
     overlappingInvoices: [
@@ -142,6 +127,7 @@ export function getInvoicePlan(context: AppContext, options: InvoiceOptions): In
       ]),
     ],
     invoicedMinutes: sumMinutes(selectedEntries.filter((entry) => invoicedIds.has(entry.id))),
-    earlierTime: findEarlierTime(context, options, clientInvoices, invoicedIds),
+    earlierTime,
+    addedTime: uncorrectedTime,
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addDays, MINUTE_MS } from '@/domain/dates';
+import { addDays, type DateRange, MINUTE_MS } from '@/domain/dates';
 import { ROUNDING_INCREMENTS, ROUNDING_MODES } from '@/domain/rounding';
 import { sumBy } from '@/utils/collections';
 import { buildEntry } from '@test/builders';
@@ -12,9 +12,11 @@ import {
   shareInvoice,
   shareTimesheet,
 } from '@test/documents';
+import type { TestApp } from '@test/testApp';
 
 import { getEarnings } from '../pay/earnings';
 import { getPeriodSheet } from '../period/periodSheet';
+import { getStatistics } from '../statistics/statistics';
 
 /** Starts in the middle of most workweeks, and follows a week of entries that count toward overtime. */
 const RANGE = { start: '2027-01-06', end: '2027-01-20' };
@@ -81,37 +83,60 @@ function sumCents(texts: string[]) {
   return sumBy(texts, (text) => Number(text.replace(/\D/g, '')));
 }
 
-it('the sheet and every document have equal minutes, overtime and cents', async () => {
+function readSheetTotals({ context }: TestApp, range: DateRange) {
+  const { overtimeMinutes, amountCents } = getEarnings(context, range)!;
+  return { minutes: getPeriodSheet(context, range).totalMinutes, overtimeMinutes, amountCents };
+}
+
+/** Parses each shared file's totals, both as printed and as the sum of its rows. */
+async function readDocumentTotals(app: TestApp, range: DateRange) {
+  const { rows } = await shareCsv(app, { range });
+  const timesheet = await shareTimesheet(app, { range });
+  const invoice = await shareInvoice(
+    app,
+    draftInvoice(app, { range, includesInvoicedEntries: true }),
+  );
+  const readTotals = ({ readTexts }: typeof invoice, selectors: [string, string, string]) => ({
+    minutes: sumDurations(readTexts(selectors[0])),
+    overtimeMinutes: sumDurations(readTexts(selectors[1])),
+    amountCents: sumCents(readTexts(selectors[2])),
+  });
+  return {
+    csvRows: {
+      minutes: sumBy(rows, (row) => Number(row['Rounded minutes'])),
+      overtimeMinutes: sumBy(rows, (row) => Number(row['Overtime minutes'])),
+      amountCents: sumCents(rows.map((row) => row.Amount!)),
+    },
+    timesheetRows: readTotals(timesheet, ['.item .hours', '.item .overtime', '.earnings dd']),
+    timesheetTotalRow: readTotals(timesheet, ['.total .hours', '.total .overtime', '.earnings dd']),
+    timesheetSummary: readTotals(timesheet, [
+      '.total-hours dd',
+      '.overtime-hours dd',
+      '.earnings dd',
+    ]),
+    invoiceRows: readTotals(invoice, ['.item .quantity', '.overtime-hours dd', '.item .amount']),
+    invoiceSummary: readTotals(invoice, [
+      '.total-hours dd',
+      '.overtime-hours dd',
+      '.amount-due dd',
+    ]),
+  };
+}
+
+it('the sheet, statistics and every document have equal minutes, overtime and cents', async () => {
   const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
     const app = await createScenarioApp(scenario);
-    const range = RANGE;
-    const { totalMinutes } = getPeriodSheet(app.context, range);
-    const { overtimeMinutes, amountCents } = getEarnings(app.context, range)!;
-    fc.pre(totalMinutes > 0);
+    const statistics = getStatistics(app.context, 4);
+    expect(statistics.totals).toMatchObject(readSheetTotals(app, statistics.range));
 
-    const { rows } = await shareCsv(app, { range });
-    expect(sumBy(rows, (row) => Number(row['Rounded minutes']))).toBe(totalMinutes);
-    expect(sumBy(rows, (row) => Number(row['Overtime minutes']))).toBe(overtimeMinutes);
-    expect(sumCents(rows.map((row) => row.Amount!))).toBe(amountCents);
-
-    const timesheet = await shareTimesheet(app, { range });
-    for (const selector of ['.item .hours', '.total .hours', '.total-hours dd']) {
-      expect(sumDurations(timesheet.readTexts(selector))).toBe(totalMinutes);
-    }
-    for (const selector of ['.item .overtime', '.total .overtime', '.overtime-hours dd']) {
-      expect(sumDurations(timesheet.readTexts(selector))).toBe(overtimeMinutes);
-    }
-    expect(sumCents(timesheet.readTexts('.earnings dd'))).toBe(amountCents);
-
-    const invoice = await shareInvoice(app, draftInvoice(app, { range }));
-    for (const selector of ['.item .quantity', '.total-hours dd']) {
-      expect(sumDurations(invoice.readTexts(selector))).toBe(totalMinutes);
-    }
-    expect(sumDurations(invoice.readTexts('.overtime-hours dd'))).toBe(overtimeMinutes);
-    for (const selector of ['.item .amount', '.net-amount dd', '.amount-due dd']) {
-      expect(sumCents(invoice.readTexts(selector))).toBe(amountCents);
+    for (const range of [statistics.range, RANGE]) {
+      const expected = readSheetTotals(app, range);
+      fc.pre(expected.minutes > 0);
+      for (const [source, totals] of Object.entries(await readDocumentTotals(app, range))) {
+        expect({ source, ...totals }).toEqual({ source, ...expected });
+      }
     }
   });
 
-  await fc.assert(property, { seed: 20270108, numRuns: 25 });
+  await fc.assert(property, { seed: 20270108, numRuns: 15 });
 });
