@@ -12,7 +12,7 @@ export const statistics = {
       other: 'The average covers %{count} finished weeks.',
     },
     soFar: 'so far',
-    noAverage: 'Your average shows once a week with hours has ended.',
+    noAverage: 'Your average appears when this week ends.',
     total: 'Total',
     overtime: 'Overtime',
   },
@@ -28,7 +28,7 @@ export const statistics = {
   empty: {
     title: 'No hours to chart yet',
     rangeTitle: 'No hours in these weeks',
-    body: 'Finish a shift or add an entry, and your weeks, earnings and jobsites show up here.',
+    body: 'Finish a shift or add an entry to see your hours and earnings by week.',
     action: 'Add an entry',
   },
 };

@@ -14,7 +14,7 @@ export const statistics: Messages['statistics'] = {
       other: 'El promedio abarca %{count} semanas terminadas.',
     },
     soFar: 'hasta ahora',
-    noAverage: 'Verás tu promedio cuando termine una semana con horas.',
+    noAverage: 'Verás tu promedio cuando termine esta semana.',
     total: 'Total',
     overtime: 'Horas extra',
   },
@@ -30,7 +30,7 @@ export const statistics: Messages['statistics'] = {
   empty: {
     title: 'Aún no hay horas que mostrar',
     rangeTitle: 'No hay horas en estas semanas',
-    body: 'Termina un turno o agrega un registro y aquí verás tus semanas, ganancias y obras.',
+    body: 'Termina un turno o agrega un registro para ver tus horas y ganancias por semana.',
     action: 'Agregar un registro',
   },
 };

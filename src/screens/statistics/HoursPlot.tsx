@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
-import { blendColors, fontFamilies, typography, useTheme } from '@/theme';
+import { blendColors, filledGradients, fontFamilies, typography, useTheme } from '@/theme';
 
 import { createYScale, hasNarrowColumns, type PlotProps } from './chartGeometry';
 
@@ -30,7 +30,7 @@ export function HoursPlot({
   const columnWidth = width / values.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const barRadius = Math.min(barWidth / 2, MAX_BAR_RADIUS);
-  const barColor = blendColors(colors.primary, colors.card, isDark ? 0.5 : 0.55);
+  const barColor = blendColors(filledGradients.primary[0], colors.card, isDark ? 0.8 : 0.6);
 
   return (
     <Svg width={width} height={height}>
