@@ -103,7 +103,10 @@ export async function createScenario(options?: TestAppOptions) {
     formatEntries: () =>
       app
         .listEntries()
-        .map(({ siteId, start, end }) => `${siteId} ${formatTime(start)}-${end ? formatTime(end) : ''}`),
+        .map(
+          ({ siteId, start, end }) =>
+            `${siteId} ${formatTime(start)}-${end ? formatTime(end) : ''}`,
+        ),
     /** The titles of all notifications that have alerted the user. */
     listAlerts: () => app.device.notifications.history.get().map(getTitle),
     listPresentedTitles: () => app.device.notifications.presented.get().map(getTitle),
