@@ -67,18 +67,22 @@ export function selectClientInvoices(invoices: readonly Invoice[], clientName: s
   return invoices.filter((invoice) => getClientKey(invoice.clientName) === clientKey);
 }
 
-function findInvoiceWithSameEntries(invoices: Invoice[], work: BilledWork): Invoice | undefined {
+/** Finds an invoice of the same entries, or of the same dates and at least one of the entries. */
+function findRevisedInvoice(invoices: Invoice[], work: BilledWork): Invoice | undefined {
   const entryIds = collectEntryIds([work]);
-  return invoices.find(
-    (invoice) =>
-      invoice.lines.every((line) => entryIds.has(line.entryId)) &&
-      collectEntryIds([invoice]).size === entryIds.size,
-  );
+  return invoices.find((invoice) => {
+    const invoicedIds = [...collectEntryIds([invoice])];
+    const commonCount = invoicedIds.filter((id) => entryIds.has(id)).length;
+    const hasSameEntries = commonCount === entryIds.size && commonCount === invoicedIds.length;
+    const hasSameDates =
+      invoice.periodStart === work.periodStart && invoice.periodEnd === work.periodEnd;
+    return hasSameEntries || (hasSameDates && commonCount > 0);
+  });
 }
 
 /**
  * Prefills the form from `allInvoices`, which is newest first and includes deleted invoices.
- * An invoice of the same entries keeps its number and issue date.
+ * A revision keeps the number and issue date of the recorded invoice.
  */
 export function createInvoiceFormValues(
   allInvoices: readonly Invoice[],
@@ -86,18 +90,15 @@ export function createInvoiceFormValues(
   today: LocalDate,
 ): InvoiceFormValues {
   const invoices = allInvoices.filter((invoice) => invoice.deletedAt === null);
-  const sameInvoice = findInvoiceWithSameEntries(
-    selectClientInvoices(invoices, work.clientName),
-    work,
-  );
-  const clientInvoice = sameInvoice ?? selectClientInvoices(allInvoices, work.clientName)[0];
+  const revisedInvoice = findRevisedInvoice(selectClientInvoices(invoices, work.clientName), work);
+  const clientInvoice = revisedInvoice ?? selectClientInvoices(allInvoices, work.clientName)[0];
   const [newestInvoice] = allInvoices;
   return {
-    number: sameInvoice?.number ?? getNextInvoiceNumber(invoices),
-    issueDate: sameInvoice?.issueDate ?? today,
+    number: revisedInvoice?.number ?? getNextInvoiceNumber(invoices),
+    issueDate: revisedInvoice?.issueDate ?? today,
     termDays: (clientInvoice ?? newestInvoice)?.termDays ?? DEFAULT_TERM_DAYS,
     billTo: clientInvoice?.billTo ?? '',
     taxPercent: String((clientInvoice ?? newestInvoice)?.taxPercent ?? ''),
-    paymentInstructions: (sameInvoice ?? newestInvoice)?.paymentInstructions ?? '',
+    paymentInstructions: (revisedInvoice ?? newestInvoice)?.paymentInstructions ?? '',
   };
 }

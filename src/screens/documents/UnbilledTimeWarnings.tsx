@@ -42,7 +42,11 @@ export function UnbilledTimeWarnings({
           action={{
             label: t('documents.invoice.correct'),
             onPress: () =>
-              onChange({ range: getBilledRange(addedTime.invoice), includesInvoicedEntries: true }),
+              onChange({
+                range: getBilledRange(addedTime.invoice),
+                excludedSiteIds: addedTime.excludedSiteIds,
+                includesInvoicedEntries: true,
+              }),
           }}
         />
       )}

@@ -119,17 +119,20 @@ describe('getInvoicePlan', () => {
   it('reports minutes added to an invoiced entry until the invoice is revised', async () => {
     const { app, siteId } = await createDocumentApp();
     const entry = buildEntry('7:00', '15:00', { siteId });
-    app.addEntries(entry);
+    const otherSite = app.addSite({ clientName: CLIENT_NAME });
+    const excludedSiteIds = [otherSite.id];
+    app.addEntries(entry, buildEntry('17:00', '18:00', { siteId: otherSite.id }));
+    await shareInvoice(app, draftInvoice(app, { excludedSiteIds }));
     await shareInvoice(app);
     app.addEntries(
       buildEntry('7:00', '16:00', { id: entry.id, siteId, updatedAt: app.context.clock.now() }),
     );
     expect(planInvoice(app, { range: SECOND_WEEK })).toMatchObject({
       omitsTime: true,
-      addedTime: { invoice: { number: 'INV-0001' }, minutes: 60 },
+      addedTime: { invoice: { number: 'INV-0001' }, minutes: 60, excludedSiteIds },
     });
 
-    await shareInvoice(app, draftInvoice(app, { includesInvoicedEntries: true }));
+    await shareInvoice(app, draftInvoice(app, { excludedSiteIds, includesInvoicedEntries: true }));
 
     expect(planInvoice(app, { range: SECOND_WEEK })).toMatchObject({
       omitsTime: false,

@@ -61,6 +61,14 @@ describe('the invoice number', () => {
     expect(listInvoices(app.context)).toMatchObject([{ number: 'INV-0001', ...DETAILS }]);
   });
 
+  it('is reused by a revision of the same dates that adds an entry', async () => {
+    await shareInvoice(app);
+    const { siteId } = app.listEntries()[0]!;
+    app.addEntries(buildEntry('2027-01-05 7:00', '8:00', { siteId }));
+
+    expect(draftInvoice(app, { includesInvoicedEntries: true }).number).toBe('INV-0001');
+  });
+
   it('is rejected as a duplicate for other entries, in any letter case', async () => {
     await shareInvoice(app);
 

@@ -9,12 +9,19 @@ import { groupBy } from '@/utils/collections';
 import type { AppContext } from '../context';
 import { listPricedEntries } from '../pay/pricedEntries';
 
+interface AddedTime {
+  invoice: Invoice;
+  minutes: number;
+  /** The client's sites that are not on `invoice`. */
+  excludedSiteIds: (string | null)[];
+}
+
 /** A client's time that neither a recorded invoice nor the new one would bill. */
 export interface UnbilledTime {
   /** The entries before the range that are on no invoice. */
   earlierTime: { start: LocalDate; minutes: number } | null;
   /** The first invoice with entries that were extended afterwards, and the added minutes. */
-  addedTime: { invoice: Invoice; minutes: number } | null;
+  addedTime: AddedTime | null;
 }
 
 type BillingsByEntryId = Map<string, { invoice: Invoice; minutes: number }>;
@@ -43,7 +50,13 @@ function findAddedTime(
   });
   const invoice = additions[0]?.invoice;
   if (!invoice) return null;
-  return { invoice, minutes: sumMinutes(additions.filter((item) => item.invoice === invoice)) };
+  const excludedSiteIds = [...groupBy(entries, (entry) => entry.siteId)]
+    .filter(([, siteEntries]) =>
+      siteEntries.every(({ id }) => billings.get(id)?.invoice !== invoice),
+    )
+    .map(([siteId]) => siteId);
+  const minutes = sumMinutes(additions.filter((item) => item.invoice === invoice));
+  return { invoice, minutes, excludedSiteIds };
 }
 
 /** Time before the client's first invoice is reported only until that invoice is recorded. */

@@ -14,7 +14,8 @@ import {
 } from './blocks';
 import { getContentSize, getPageLayout } from './pageMetrics';
 import { paginateRows } from './pagination';
-import { BASE_STYLES, PREVIEW_STYLES } from './styles';
+import { PREVIEW_STYLES } from './previewStyles';
+import { BASE_STYLES } from './styles';
 
 /** Allows for labels of two lines. */
 const TABLE_HEAD_HEIGHT_PX = 45;
