@@ -3,12 +3,16 @@ import type { CalendarShift } from '@/domain/schedule/calendarShift';
 
 import type { Localization } from './localization';
 
-/** `Harbor Lofts, Tue, Jan 12, 7:00 AM – 3:30 PM` */
-export function describePlannedShift(
-  { site, date, times }: CalendarShift,
+/** `Tue, Jan 12, 7:00 AM – 3:30 PM` */
+export function formatShiftTimes(
+  { date, times }: CalendarShift,
   { formatDate, formatTimeRange }: Localization,
 ): string {
-  return `${site.name}, ${formatDate(date, 'short')}, ${formatTimeRange(times.start, times.end)}`;
+  return `${formatDate(date, 'short')}, ${formatTimeRange(times.start, times.end)}`;
+}
+
+export function describePlannedShift(shift: CalendarShift, localization: Localization): string {
+  return `${shift.site.name}, ${formatShiftTimes(shift, localization)}`;
 }
 
 /** `Next: Mon 7:00 AM`. From a week ahead a weekday is ambiguous, so it is `Next: Jan 25`. */

@@ -6,7 +6,7 @@ export const schedule = {
   plan: 'Plan a shift',
   comingUp: 'Coming up',
   nothingPlanned: 'Nothing planned',
-  emptyHint: "Plan a shift and we'll remind you before it starts.",
+  emptyHint: 'Plan a shift to get a reminder.',
   nextDay: '%{times} (next day)',
   hasReminder: 'Reminder %{duration} before',
   noSites: {

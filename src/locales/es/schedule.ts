@@ -8,7 +8,7 @@ export const schedule: Messages['schedule'] = {
   plan: 'Planear un turno',
   comingUp: 'Próximos turnos',
   nothingPlanned: 'Nada planeado',
-  emptyHint: 'Planea un turno y te avisamos antes de que empiece.',
+  emptyHint: 'Planea un turno para recibir un recordatorio.',
   nextDay: '%{times} (día siguiente)',
   hasReminder: 'Recordatorio %{duration} antes',
   noSites: {

@@ -48,12 +48,19 @@ export function PlannedShiftRow({ shift, showsDate = false }: PlannedShiftRowPro
             {endsNextDay ? t('schedule.nextDay', { times: timeRange }) : timeRange}
           </Text>
         </Stack>
-        <Row>
-          {remindMinBefore !== null && <Icon name="notifications" tone="secondary" size={14} />}
+        <Stack gap="none" align="flex-end">
           <Text tabular variant="headline">
             {formatDuration(shift.minutes)}
           </Text>
-        </Row>
+          {remindMinBefore !== null && (
+            <Row gap="xs">
+              <Icon name="notifications" tone="secondary" size={12} />
+              <Text variant="badge" weight="regular" tone="secondary">
+                {formatMinutes(remindMinBefore)}
+              </Text>
+            </Row>
+          )}
+        </Stack>
       </Row>
     </PressableRow>
   );

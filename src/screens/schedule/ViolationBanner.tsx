@@ -5,7 +5,7 @@ import { getWeekday } from '@/domain/dates';
 import { setCopyWeekdays, type ShiftDraft } from '@/domain/schedule/shiftDraft';
 import type { DraftViolation } from '@/domain/schedule/shiftViolation';
 import { useLocalization } from '@/locales/LocalizationContext';
-import { describePlannedShift } from '@/locales/plannedShiftText';
+import { formatShiftTimes } from '@/locales/plannedShiftText';
 
 interface ViolationBannerProps {
   violation: DraftViolation;
@@ -21,6 +21,7 @@ export function ViolationBanner({
 }: ViolationBannerProps): ReactElement {
   const localization = useLocalization();
   const { t, formatDate } = localization;
+  const conflict = violation.code === 'overlap' ? violation.conflictingShift : null;
   const skipAction = {
     label: t('schedule.editor.skipDate', { date: formatDate(violation.date, 'heading') }),
     onPress: () => onChange(setCopyWeekdays(draft, [getWeekday(violation.date)], false)),
@@ -30,9 +31,7 @@ export function ViolationBanner({
       tone="danger"
       title={t(`schedule.violations.${violation.code}`)}
       body={
-        violation.code === 'overlap'
-          ? describePlannedShift(violation.conflictingShift, localization)
-          : undefined
+        conflict ? `${conflict.site.name}\n${formatShiftTimes(conflict, localization)}` : undefined
       }
       action={violation.date === draft.date ? undefined : skipAction}
     />
