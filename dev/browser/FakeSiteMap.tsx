@@ -9,6 +9,8 @@ import { INITIAL_POSITION } from '@dev/fakes/location';
 
 import { FakeStreetGrid } from './FakeStreetGrid';
 
+/** About 2 km from the phone, so that the phone can arrive at a site that is placed by hand. */
+const DEFAULT_CENTER: Coordinates = { ...INITIAL_POSITION, lat: INITIAL_POSITION.lat + 0.02 };
 const METERS_PER_DEGREE = 111_320;
 /** The map zooms out in steps to keep the circle within this many pixels. */
 const MAX_CIRCLE_RADIUS = 100;
@@ -56,7 +58,7 @@ export function FakeSiteMap({
   // The camera follows a pin that was set elsewhere, but not one that was dropped on the map.
   const isDropped = pin && lastDrop && areCoordinatesEqual(pin, lastDrop.pin);
   const camera: Camera = {
-    center: isDropped ? lastDrop.center : (pin ?? INITIAL_POSITION),
+    center: isDropped ? lastDrop.center : (pin ?? DEFAULT_CENTER),
     metersPerPixel: 2 * Math.ceil(radiusM / (2 * MAX_CIRCLE_RADIUS)),
   };
   const pinPoint = drag?.point ?? (pin && projectCoordinates(pin, camera));

@@ -2,6 +2,7 @@ import { isPointWithinRadius } from 'geolib';
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '@/components';
+import { JITTER_MS } from '@/domain/detection/constants';
 import { canMonitorRegions } from '@/domain/permissions';
 import type { Site } from '@/domain/site';
 import { useCell } from '@dev/useCell';
@@ -14,9 +15,16 @@ interface PositionSectionProps {
   onMove: () => void;
 }
 
+/** Advances the clock too, because a departure is notified only after `JITTER_MS`. */
+async function leaveAndAdvanceClock(): Promise<void> {
+  await previewControls.leaveSites();
+  await previewControls.advanceClock(JITTER_MS);
+}
+
 export function PositionSection({ sites, onMove }: PositionSectionProps): ReactElement {
   const position = useCell(device.location.position);
   const isMonitoring = canMonitorRegions(useCell(device.permissions.status));
+  const insideSites = sites.filter((site) => isPointWithinRadius(position, site, site.radiusM));
   return (
     <ListGroup
       title="Position"
@@ -24,25 +32,34 @@ export function PositionSection({ sites, onMove }: PositionSectionProps): ReactE
     >
       {sites.length === 0 && <ListRow title="Add a jobsite to arrive at" titleTone="secondary" />}
       {sites.map((site) => {
-        const isInside = isPointWithinRadius(position, site, site.radiusM);
+        const isInside = insideSites.includes(site);
         return (
           <ListRow
             key={site.id}
-            icon={isInside ? 'walk' : 'location'}
+            icon={isInside ? 'car' : 'location'}
             iconColor={site.color}
             title={`${isInside ? 'Leave' : 'Arrive at'} ${site.name}`}
             subtitle={
               isInside
-                ? 'The phone is here now. The notification follows 3 min after leaving.'
+                ? 'The phone is here now. Skips the 3 min until the notification.'
                 : undefined
             }
             onPress={() => {
-              void (isInside ? previewControls.leaveSites() : previewControls.moveTo(site));
+              void (isInside ? leaveAndAdvanceClock() : previewControls.moveTo(site));
               onMove();
             }}
           />
         );
       })}
+      {insideSites.length > 0 && (
+        <ListRow
+          icon="walk"
+          tone="neutral"
+          title="Step outside"
+          subtitle="Skips no time, so that a quick return counts as GPS noise."
+          onPress={() => void previewControls.leaveSites()}
+        />
+      )}
     </ListGroup>
   );
 }
