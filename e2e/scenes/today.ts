@@ -90,6 +90,11 @@ export const todayScenes: Scenes = {
     await setClock(app, '2027-01-09 8:14:07');
     await waitForText(app, 'today.running.clockOut');
   },
+  'today-after-overnight': async (app) => {
+    const entry = buildEntry('2027-01-07 22:00', '2027-01-08 6:00', { siteId: MAPLE.id });
+    await openWithHistory(app, { entries: [...HISTORY, entry] });
+    await waitForText(app, 'today.entries.title');
+  },
   'today-break': async (app) => {
     await openOnShift(app);
     await grantPro(app);
@@ -133,6 +138,13 @@ export const todayScenes: Scenes = {
     await exitSites(app, '11:00');
     await enterSite(app, MAPLE, '11:40');
     await waitForText(app, 'today.prompts.absence.dismiss');
+  },
+  'today-absence-and-departure': async (app) => {
+    await openOnShift(app);
+    await exitSites(app, '12:00');
+    await enterSite(app, MAPLE, '12:40');
+    await exitSites(app, '15:30');
+    await waitForText(app, 'today.prompts.departure.dismiss');
   },
   'today-unknown-end': async (app) => {
     await openOnShift(app);

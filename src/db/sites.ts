@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Site, WithSite } from '@/domain/site';
 
@@ -10,6 +10,12 @@ import { sites } from './schema/sites';
 export function findSite(db: Database, id: string | null): Site | null {
   if (id === null) return null;
   return db.select().from(sites).where(eq(sites.id, id)).get() ?? null;
+}
+
+/** Finds a site by `id`, unless it is deleted. */
+export function findActiveSite(db: Database, id: string | null): Site | null {
+  const site = findSite(db, id);
+  return site?.deletedAt === null ? site : null;
 }
 
 /** Lists the sites that are not deleted, by name. */
@@ -27,9 +33,17 @@ export function listAllSites(db: Database): Site[] {
   return db.select().from(sites).orderBy(desc(sites.createdAt)).all();
 }
 
+/** Whether any site is not deleted and meets `condition`. */
+export function hasActiveSite(db: Database, condition?: SQL): boolean {
+  const query = db
+    .select({ id: sites.id })
+    .from(sites)
+    .where(and(isNull(sites.deletedAt), condition));
+  return query.limit(1).all().length > 0;
+}
+
 export function hasDetectingSite(db: Database): boolean {
-  const condition = and(isNull(sites.deletedAt), eq(sites.detectEnabled, true));
-  return db.select({ id: sites.id }).from(sites).where(condition).limit(1).all().length > 0;
+  return hasActiveSite(db, eq(sites.detectEnabled, true));
 }
 
 /** Lists the distinct site ids of the latest `entryCount` entries, most recent first. */

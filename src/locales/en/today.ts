@@ -70,6 +70,7 @@ export const today = {
     unknownEnd: {
       title: 'When did you finish?',
       caption: "Your phone didn't catch when you left %{site}.",
+      captionWithoutSite: 'Your shift without a site is still running.',
       choose: 'Choose the time',
       accept: 'Use %{time}',
     },
@@ -102,6 +103,6 @@ export const today = {
   undone: 'Undone',
   entries: {
     title: "Today's entries",
-    earlierStart: 'Your running shift counts toward %{date}, the day it started.',
+    earlierStart: 'Your overnight shift counts toward %{date}, the day it started.',
   },
 };

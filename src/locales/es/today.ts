@@ -72,6 +72,7 @@ export const today: Messages['today'] = {
     unknownEnd: {
       title: '¿A qué hora terminaste?',
       caption: 'Tu teléfono no detectó cuándo saliste de %{site}.',
+      captionWithoutSite: 'Todavía tienes un turno sin obra en curso.',
       choose: 'Elegir la hora',
       accept: 'Usar %{time}',
     },
@@ -104,6 +105,6 @@ export const today: Messages['today'] = {
   undone: 'Se deshizo el cambio',
   entries: {
     title: 'Registros de hoy',
-    earlierStart: 'Tu turno en curso cuenta para el %{date}, el día en que empezó.',
+    earlierStart: 'Tu turno de noche cuenta para el %{date}, el día en que empezó.',
   },
 };

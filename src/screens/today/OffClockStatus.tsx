@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Stack, Text } from '@/components';
 import { countDaysBetween, toLocalDate } from '@/domain/dates';
@@ -28,7 +29,7 @@ function describeLatestEnd({ latestEnd, date }: TodayOverview, localization: Loc
 export function OffClockStatus({ overview, variant }: OffClockStatusProps): ReactElement {
   const localization = useLocalization();
   return (
-    <Stack gap="none" justify="center" style={{ flexGrow: 1, flexShrink: 1 }}>
+    <Stack gap="none" justify="center" style={styles.status}>
       <Text role="heading" variant={variant}>
         {localization.t('today.offClock.title')}
       </Text>
@@ -38,3 +39,7 @@ export function OffClockStatus({ overview, variant }: OffClockStatusProps): Reac
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, flexShrink: 1 },
+});

@@ -7,14 +7,14 @@ import { useLocalization } from '@/locales/LocalizationContext';
 import { EntryRow } from '../entries/EntryRow';
 
 export function TodayEntries({ overview }: { overview: TodayOverview }): ReactElement | null {
-  const { date, todayEntries, runningEntry } = overview;
+  const { date, todayEntries } = overview;
   const { t, formatDate } = useLocalization();
   if (todayEntries.length === 0) return null;
 
+  const overnightEntry = todayEntries.find((entry) => entry.date !== date);
   const footnote =
-    runningEntry && runningEntry.date !== date
-      ? t('today.entries.earlierStart', { date: formatDate(runningEntry.date, 'heading') })
-      : undefined;
+    overnightEntry &&
+    t('today.entries.earlierStart', { date: formatDate(overnightEntry.date, 'heading') });
   return (
     <ListGroup title={t('today.entries.title')} footnote={footnote}>
       {todayEntries.map((entry) => (

@@ -7,6 +7,7 @@ import { useLocalization } from '@/locales/LocalizationContext';
 
 import { ClockCard } from './ClockCard';
 import { PromptCard } from './PromptCard';
+import { findPrimaryPrompt } from './promptContent';
 import { TimeEditorSheet, type TimeRequest } from './TimeEditorSheet';
 import { TodayEntries } from './TodayEntries';
 import { TotalTiles } from './TotalTiles';
@@ -26,6 +27,7 @@ export function TodayScreen(): ReactElement {
   const { t, formatDate } = useLocalization();
   const overview = useTodayOverview();
   const prompts = usePrompts();
+  const primaryPrompt = findPrimaryPrompt(prompts);
   const runningSite = overview.runningEntry?.site ?? null;
 
   const sitePicker = useSheetRequest<SiteRequest>();
@@ -49,12 +51,12 @@ export function TodayScreen(): ReactElement {
   return (
     <>
       <TabPage title={t('common.tabs.today')} subtitle={formatDate(overview.date, 'long')}>
-        {prompts.map((prompt, index) => (
+        {prompts.map((prompt) => (
           <PromptCard
             key={prompt.id}
             prompt={prompt}
             runningSite={runningSite}
-            isPrimary={index === 0}
+            isPrimary={prompt === primaryPrompt}
             onConfirm={guardTap(promptActions.confirmPrompt)}
             onDismiss={guardTap(promptActions.dismissPrompt)}
             onEditTimes={promptActions.editTimes}

@@ -40,6 +40,11 @@ const TIME_FIELDS: Record<Prompt['kind'], [PromptTimeField, FieldLabelKey][]> = 
   ],
 };
 
+/** The filled button is tapped by habit, so it goes to a prompt about the current shift if any. */
+export function findPrimaryPrompt(prompts: Prompt[]): Prompt | undefined {
+  return prompts.find(({ kind }) => kind !== 'absence' && kind !== 'visit') ?? prompts[0];
+}
+
 export function listTimeFields(prompt: Prompt, t: Translate): TimeRequestField[] {
   const times: PromptTimes = prompt.times;
   return TIME_FIELDS[prompt.kind].flatMap(([name, labelKey]) => {
@@ -68,10 +73,13 @@ export function describePrompt(
   const { t, formatClockDate, formatClockRange, formatMinutes } = localization;
   const [unknownField] = prompt.unknownTimes;
   if (unknownField) {
-    const departedSite = unknownField === 'shiftEnd' ? runningSite : prompt.site;
+    const isOtherSite = unknownField === 'shiftEnd' && prompt.kind !== 'departure';
+    const departedSite = isOtherSite ? runningSite : prompt.site;
     return {
       title: t('today.prompts.unknownEnd.title'),
-      caption: t('today.prompts.unknownEnd.caption', { site: getSiteName(departedSite, t) }),
+      caption: departedSite
+        ? t('today.prompts.unknownEnd.caption', { site: getSiteName(departedSite, t) })
+        : t('today.prompts.unknownEnd.captionWithoutSite'),
     };
   }
 

@@ -1,6 +1,6 @@
 import { listEntriesInDateRange } from '@/db/entries';
 import {
-  findSite,
+  findActiveSite,
   hasDetectingSite,
   listActiveSites,
   listAllSites,
@@ -82,6 +82,6 @@ export function getSiteFormValues(
   siteId: string | null,
 ): SiteFormValues | null {
   if (siteId === null) return createSiteFormValues(chooseSiteColor(listSites(context)));
-  const site = findSite(context.db, siteId);
-  return site?.deletedAt === null ? toSiteFormValues(site) : null;
+  const site = findActiveSite(context.db, siteId);
+  return site && toSiteFormValues(site);
 }

@@ -1,4 +1,4 @@
-import { findSite, listActiveSites, listAllSites, upsertSite } from '@/db/sites';
+import { findActiveSite, listActiveSites, listAllSites, upsertSite } from '@/db/sites';
 import { getClientKey } from '@/domain/client';
 import { chooseSiteColor, type Coordinates, type Site } from '@/domain/site';
 import { areCoordinatesEqual, formatCoordinates } from '@/domain/siteCoordinates';
@@ -39,8 +39,8 @@ export interface SaveSiteResult {
 }
 
 function getActiveSite({ db }: AppContext, siteId: string): Site {
-  const site = findSite(db, siteId);
-  if (site?.deletedAt !== null) throw new DeletedSiteError(siteId);
+  const site = findActiveSite(db, siteId);
+  if (!site) throw new DeletedSiteError(siteId);
   return site;
 }
 

@@ -54,6 +54,13 @@ describe('getTodayOverview', () => {
     expect(todayEntries.map(({ id }) => id)).toEqual([runningEntry.id, finishedEntry.id]);
   });
 
+  it('lists an overnight entry on the day that it ended', async () => {
+    const app = await createApp();
+    app.addEntries(buildEntry('2027-01-07 22:00', '2027-01-08 6:00'));
+
+    expect(getTodayOverview(app.context).todayEntries).toMatchObject([{ date: '2027-01-07' }]);
+  });
+
   it('returns a running entry from the previous period without adding it to this one', async () => {
     const app = await createApp();
     const site = app.addSite();

@@ -1,8 +1,7 @@
-import { findActiveSite, hasActiveSite } from '@/db/activeSite';
-import { findRunningEntry, listEntriesInDateRange } from '@/db/entries';
+import { findRunningEntry, listEntriesInDateRange, listFinishedEntriesBetween } from '@/db/entries';
 import { findLatestEntry } from '@/db/latestEntry';
-import { attachSites } from '@/db/sites';
-import type { DateRange, LocalDate, ZonedTime } from '@/domain/dates';
+import { attachSites, findActiveSite, hasActiveSite } from '@/db/sites';
+import { type DateRange, type LocalDate, resolveWallTime, type ZonedTime } from '@/domain/dates';
 import { getEndTime, isFinished, type TimeEntry } from '@/domain/entry';
 import { getPayPeriod } from '@/domain/payPeriod';
 import type { Site, WithSite } from '@/domain/site';
@@ -23,7 +22,7 @@ export interface TodayOverview {
   periodEntries: TimeEntry[];
   /** The entries of `period` that the totals leave out. */
   unconfirmedEntries: TimeEntry[];
-  /** Latest first. Includes the running entry even if it started on an earlier date. */
+  /** Latest first. Includes an entry of an earlier date that is running or ended today. */
   todayEntries: WithSite<TimeEntry>[];
   runningEntry: WithSite<TimeEntry> | null;
   /** The end of the latest entry. Null while an entry is running or if there is none. */
@@ -49,6 +48,12 @@ function suggestSite(context: AppContext, latestSiteId: string | null): SiteSugg
   return site && { site, reason };
 }
 
+/** Lists the finished entries of an earlier date that end after the midnight that starts `date`. */
+function listOvernightEntries({ db, clock }: AppContext, date: LocalDate): TimeEntry[] {
+  const midnight = resolveWallTime({ date, minuteOfDay: 0 }, clock.getUtcOffsetMinutes).at;
+  return listFinishedEntriesBetween(db, midnight, midnight).filter((entry) => entry.date < date);
+}
+
 /** Reads one pay period of entries and only the sites that it names, however much is stored. */
 export function getTodayOverview(context: AppContext): TodayOverview {
   const { db, clock, settings } = context;
@@ -60,7 +65,8 @@ export function getTodayOverview(context: AppContext): TodayOverview {
   const hasSites = hasActiveSite(db);
 
   const finishedToday = periodEntries.filter((entry) => entry.date === date && isFinished(entry));
-  const todayEntries = attachSites(db, finishedToday.concat(runningEntry ?? [])).reverse();
+  const entries = listOvernightEntries(context, date).concat(finishedToday, runningEntry ?? []);
+  const todayEntries = attachSites(db, entries).reverse();
   return {
     date,
     period,
