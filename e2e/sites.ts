@@ -55,7 +55,7 @@ export async function answerSystemDialog(app: PreviewApp, question: string, answ
 
 export async function setMinimumRadius(app: PreviewApp) {
   const slider = app.page.getByRole('slider', { name: app.t('sites.editor.radius') });
-  await slider.click({ position: { x: 1, y: 45 } });
+  await slider.click({ position: { x: 1, y: 24 } });
 }
 
 export async function openPermissions(app: PreviewApp, options?: OpenOptions) {

@@ -4,6 +4,7 @@ import { buildEntry, buildSite } from '@test/builders';
 
 import type { Scene, Scenes } from './scene';
 import type { OpenOptions, PreviewApp } from '../previewApp';
+import { pressSettingsRow } from '../settings';
 import {
   getField,
   getRow,
@@ -110,6 +111,17 @@ const editorScenes: Scenes = {
     await app.pressButton(app.t('sites.editor.delete'));
     await app.getText(app.t('sites.editor.deleteBody')).waitFor();
   },
+  async 'site-editor-deleted'(app) {
+    await openSites(app, { sites });
+    await getRow(app, maple.name).waitFor();
+    // A write that emits no change leaves the list stale, which is the only way to this state.
+    await app.page.evaluate(async () => {
+      const { db } = await window.previewControls.loadContext();
+      db.run('UPDATE sites SET deleted_at = 1');
+    });
+    await getRow(app, maple.name).click();
+    await app.getText(app.t('sites.editor.missingTitle')).waitFor();
+  },
   async 'site-editor-disk-full'(app) {
     await openMapleEditor(app);
     await app.setDiskFull(true);
@@ -138,6 +150,24 @@ const pickerScenes: Scenes = {
 };
 
 const permissionScenes: Scenes = {
+  async 'permissions-loading'(app) {
+    // Without a site, no screen has read the status yet.
+    await app.open();
+    await app.page.evaluate(() => {
+      window.previewControls.device.permissions.getStatus = () => new Promise(() => {});
+    });
+    await pressSettingsRow(app, 'permissions.title');
+    await app.page.getByRole('progressbar').waitFor();
+  },
+  async 'permissions-error'(app) {
+    await app.open();
+    await app.page.evaluate(() => {
+      const { permissions } = window.previewControls.device;
+      permissions.getStatus = () => Promise.reject(new Error('Status is unavailable'));
+    });
+    await pressSettingsRow(app, 'permissions.title');
+    await app.getButton(app.t('common.retry')).waitFor();
+  },
   async 'permissions-explainer'(app) {
     await openPermissions(app, { sites, permissions: FRESH_INSTALL_PERMISSIONS });
     await app.pressButton(app.t('permissions.problems.locationNotAlways.summary'));

@@ -2,6 +2,8 @@ export const permissions = {
   title: 'Permissions',
   remindersOff: 'Reminders are off',
   fix: 'Fix',
+  statusUnavailable:
+    "Your phone didn't say what this app is allowed to do. You can still clock in and out.",
   openSettings: 'Open phone settings',
   summary: {
     readyTitle: 'Reminders can work',

@@ -41,6 +41,8 @@ export const sites = {
     tapMapHint: 'Tap the map to drop the pin',
     locatedHint: 'Pinned where you are now',
     radius: 'Radius',
+    decreaseRadius: 'Smaller radius',
+    increaseRadius: 'Larger radius',
     smallRadiusHint:
       'Under %{distance}, phones can miss arrivals. A wider circle is more reliable.',
     lat: 'Latitude',

@@ -4,6 +4,8 @@ export const permissions: Messages['permissions'] = {
   title: 'Permisos',
   remindersOff: 'Recordatorios apagados',
   fix: 'Activar',
+  statusUnavailable:
+    'Tu teléfono no indicó qué permisos tiene la app. Aún puedes marcar entrada y salida.',
   openSettings: 'Abrir ajustes del teléfono',
   summary: {
     readyTitle: 'Los recordatorios pueden funcionar',

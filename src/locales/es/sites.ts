@@ -43,6 +43,8 @@ export const sites: Messages['sites'] = {
     tapMapHint: 'Toca el mapa para marcar la obra',
     locatedHint: 'Marcada donde estás ahora',
     radius: 'Radio',
+    decreaseRadius: 'Reducir el radio',
+    increaseRadius: 'Aumentar el radio',
     smallRadiusHint:
       'Con menos de %{distance}, el teléfono puede no notar tu llegada. Un círculo más grande es más confiable.',
     lat: 'Latitud',

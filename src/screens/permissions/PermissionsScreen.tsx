@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ErrorState, ListGroup, ListRow, Skeleton, StackPage, useToast } from '@/components';
 import { useOpenAppSettings, usePermissionStatus } from '@/hooks/permissions';
 import { useSendTestReminder } from '@/hooks/prompts';
-import { getErrorMessage } from '@/locales/errorMessage';
 import { useLocalization } from '@/locales/LocalizationContext';
 import type { StackScreenProps } from '@/navigation/routes';
 
@@ -20,8 +19,7 @@ const TIPS = [
 ] as const;
 
 export function PermissionsScreen({ navigation }: StackScreenProps<'Permissions'>): ReactElement {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   const { showToast } = useToast();
   const { data: status, error, isPending, refetch } = usePermissionStatus();
   const sendTestReminder = useSendTestReminder();
@@ -40,7 +38,7 @@ export function PermissionsScreen({ navigation }: StackScreenProps<'Permissions'
   return (
     <StackPage title={t('permissions.title')} onBack={navigation.goBack}>
       {isPending && <Skeleton height={STATUS_SKELETON_HEIGHT} />}
-      {error && <ErrorState message={getErrorMessage(error, localization)} onRetry={refetch} />}
+      {error && <ErrorState message={t('permissions.statusUnavailable')} onRetry={refetch} />}
       {status && !error && (
         <>
           <ReadinessBanner status={status} />

@@ -2,10 +2,10 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Text, useAnnouncement } from '@/components';
+import { Icon, IconButton, Row, Text, useAnnouncement } from '@/components';
 import { MAX_RADIUS_M, MIN_RADIUS_M, MIN_RELIABLE_RADIUS_M } from '@/domain/site';
 import { useLocalization } from '@/locales/LocalizationContext';
-import { sizes, useTheme } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 
 const STEP_M = 25;
 const THUMB_SIZE = 28;
@@ -35,47 +35,62 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactEle
 
   return (
     <View>
-      {/* Screen readers get this wrapper, because the native slider announces a percentage. */}
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('sites.editor.radius')}
-        aria-valuemin={MIN_RADIUS_M}
-        aria-valuemax={MAX_RADIUS_M}
-        aria-valuenow={radiusM}
-        aria-valuetext={formatDistance(radiusM)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={stepRadius}
-      >
-        <Row wrap align="baseline">
-          <Text weight="semibold" style={styles.label}>
-            {t('sites.editor.radius')}
+      <Row wrap align="baseline">
+        <Text weight="semibold" style={styles.label}>
+          {t('sites.editor.radius')}
+        </Text>
+        <Text tabular weight="semibold">
+          {formatDistance(radiusM)}
+        </Text>
+        {!device.usesMetricSystem && (
+          <Text tabular variant="caption" tone="secondary">
+            {t('formats.meters', { value: radiusM })}
           </Text>
-          <Text tabular weight="semibold">
-            {formatDistance(radiusM)}
-          </Text>
-          {!device.usesMetricSystem && (
-            <Text tabular variant="caption" tone="secondary">
-              {t('formats.meters', { value: radiusM })}
-            </Text>
-          )}
-        </Row>
-        <View aria-hidden>
-          <Slider
-            tapToSeek
-            value={radiusM}
-            minimumValue={MIN_RADIUS_M}
-            maximumValue={MAX_RADIUS_M}
-            step={STEP_M}
-            onValueChange={changeRadius}
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.border}
-            thumbTintColor={colors.primary}
-            thumbSize={THUMB_SIZE}
-            style={styles.slider}
-          />
+        )}
+      </Row>
+      <Row gap="xs" style={styles.controls}>
+        <IconButton
+          icon="remove"
+          label={t('sites.editor.decreaseRadius')}
+          disabled={radiusM <= MIN_RADIUS_M}
+          onPress={() => changeRadius(radiusM - STEP_M)}
+        />
+        {/* Screen readers get this wrapper, because the native slider announces a percentage. */}
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={t('sites.editor.radius')}
+          aria-valuemin={MIN_RADIUS_M}
+          aria-valuemax={MAX_RADIUS_M}
+          aria-valuenow={radiusM}
+          aria-valuetext={formatDistance(radiusM)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={stepRadius}
+          style={styles.track}
+        >
+          <View aria-hidden>
+            <Slider
+              tapToSeek
+              value={radiusM}
+              minimumValue={MIN_RADIUS_M}
+              maximumValue={MAX_RADIUS_M}
+              step={STEP_M}
+              onValueChange={changeRadius}
+              minimumTrackTintColor={colors.primary}
+              maximumTrackTintColor={colors.border}
+              thumbTintColor={colors.primary}
+              thumbSize={THUMB_SIZE}
+              style={styles.slider}
+            />
+          </View>
         </View>
-      </View>
+        <IconButton
+          icon="add"
+          label={t('sites.editor.increaseRadius')}
+          disabled={radiusM >= MAX_RADIUS_M}
+          onPress={() => changeRadius(radiusM + STEP_M)}
+        />
+      </Row>
       {hint ? (
         <Row gap="xs" align="flex-start">
           <Icon name="warning" tone="warning" size={17} />
@@ -90,5 +105,7 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactEle
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1 },
+  controls: { marginHorizontal: -spacing.xs },
+  track: { flex: 1 },
   slider: { height: sizes.touchTarget },
 });

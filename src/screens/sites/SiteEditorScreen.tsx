@@ -24,6 +24,7 @@ export function SiteEditorScreen({
         tone="neutral"
         title={t('sites.editor.missingTitle')}
         message={t('sites.editor.missingBody')}
+        action={{ label: t('common.back'), variant: 'tinted', onPress: navigation.goBack }}
       />
     </StackPage>
   );
