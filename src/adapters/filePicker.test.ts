@@ -12,9 +12,9 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { PNG: 'png' },
 }));
 
-function createPickerResult(text: string) {
+function createPickerResult(content: string | Uint8Array) {
   const file = new File(Paths.cache, 'picked');
-  file.write(text);
+  file.write(content);
   const asset = { uri: file.uri, name: 'picked', lastModified: 0, width: 0, height: 0 };
   return { canceled: false as const, assets: [asset] };
 }
@@ -32,6 +32,15 @@ test('reads UTF-8 text without its byte-order mark', async () => {
   const file = await filePicker.pickFile();
 
   expect(await file?.readText()).toBe('Muñoz');
+});
+
+test('rejects bytes that are not UTF-8', async () => {
+  const bytes = Uint8Array.from(Buffer.from('Muñoz', 'latin1'));
+  jest.mocked(getDocumentAsync).mockResolvedValue(createPickerResult(bytes));
+
+  const file = await filePicker.pickFile();
+
+  await expect(file?.readText()).rejects.toThrow();
 });
 
 test.each([

@@ -18,7 +18,7 @@ async function pickFile(): Promise<PickedFile | null> {
   return {
     name: asset.name,
     sizeBytes: file.size,
-    readText: async () => new TextDecoder().decode(await file.bytes()),
+    readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.bytes()),
   };
 }
 

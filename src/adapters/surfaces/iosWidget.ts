@@ -22,7 +22,7 @@ export function createIosWidget(appState: AppState): ShiftSurface {
       const currentProps = toWidgetProps(current);
       const midnightProps = toWidgetProps(afterMidnight);
       const json = JSON.stringify([currentProps, afterMidnight.validFrom, midnightProps]);
-      // iOS rations reloads from the background, and most region events change nothing here.
+      // iOS rate-limits reloads from the background, and most region events change nothing here.
       if (!appState.isForeground() && json === (await AsyncStorage.getItem(STORAGE_KEY))) return;
       widget.updateTimeline([
         { date: new Date(current.validFrom), props: currentProps },

@@ -6,7 +6,7 @@ import { runBackgroundTask } from '../backgroundTask';
 import type { AppContext } from '../context';
 import { getShiftSnapshot } from './shiftSnapshot';
 
-/** Keeps a surface that never answers from holding a background task or its own later updates. */
+/** Keeps an `update` that never settles from blocking a background task or later updates. */
 export const SURFACE_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** Gives one snapshot to every surface. Each has its own queue, so none can delay another. */
