@@ -5,9 +5,17 @@ import { expect, test } from '@playwright/test';
 import { selectCountedEntries } from '@/domain/countedTime';
 import { addDays } from '@/domain/dates';
 import { createInvoiceLines } from '@/domain/documents/billedWork';
+import { MAX_INVOICE_NUMBER_LENGTH, MAX_INVOICE_TEXT_LENGTH } from '@/domain/documents/invoice';
 import { priceEntries, toPayRule } from '@/domain/earnings';
+import { MAX_NOTE_LENGTH } from '@/domain/entry';
 import type { Language } from '@/domain/locale';
-import { createDefaultSettings, type Settings } from '@/domain/settings';
+import {
+  createDefaultSettings,
+  MAX_BUSINESS_CONTACT_LENGTH,
+  MAX_BUSINESS_NAME_LENGTH,
+  type Settings,
+} from '@/domain/settings';
+import { MAX_NAME_LENGTH } from '@/domain/site';
 import { createLocalization } from '@/locales/localization';
 import { renderInvoice } from '@/services/documents/render/invoice';
 import { getContentSize, getPageLayout } from '@/services/documents/render/pageMetrics';
@@ -40,10 +48,35 @@ const NOTES = [
   'REPLACED WATER-DAMAGED SUBFLOOR. '.repeat(12),
 ];
 
-function createEntries(entryCount: number) {
+interface PrintCase {
+  entryCount: number;
+  language: Language;
+  regionCode: string;
+  /** Repeated to fill the text fields to their maximum length. */
+  fillPattern?: string;
+}
+
+const LETTER = { language: 'en', regionCode: 'US' } as const;
+const A4 = { language: 'es', regionCode: 'ES' } as const;
+const PRINT_CASES: Record<string, PrintCase> = {
+  '1 entry on Letter': { ...LETTER, entryCount: 1 },
+  '200 entries on Letter': { ...LETTER, entryCount: 200 },
+  '1 entry on A4 in Spanish': { ...A4, entryCount: 1 },
+  '200 entries on A4 in Spanish': { ...A4, entryCount: 200 },
+  'a line break after every letter': { ...LETTER, entryCount: 3, fillPattern: 'W\n' },
+  'wide letters without spaces': { ...LETTER, entryCount: 3, fillPattern: 'W' },
+  'words of half a line': { ...LETTER, entryCount: 3, fillPattern: `${'W'.repeat(27)} ` },
+};
+
+function fillText(pattern: string, length: number) {
+  return pattern.repeat(length).slice(0, length);
+}
+
+function createEntries(entryCount: number, fillPattern?: string) {
   const entries = Array.from({ length: entryCount }, (_, index) => {
     const date = addDays(TEST_DATE, Math.floor((index * 2) / 3));
-    const fields = { siteId: SITES[index % SITES.length]!.id, note: NOTES[index % 17] ?? null };
+    const note = fillPattern ? fillText(fillPattern, MAX_NOTE_LENGTH) : (NOTES[index % 17] ?? null);
+    const fields = { siteId: SITES[index % SITES.length]!.id, note };
     const breaks = [buildBreak(`${date} 10:00`, `${date} 10:30`)];
     return index % 3 === 1
       ? buildEntry(`${date} 13:00`, '17:10', fields)
@@ -56,9 +89,16 @@ function createEntries(entryCount: number) {
   return priceEntries(countedEntries, toPayRule(SETTINGS));
 }
 
-function renderDocuments(entryCount: number, language: Language, regionCode: string) {
+function renderDocuments({ entryCount, language, regionCode, fillPattern }: PrintCase) {
   const localization = createLocalization(language, { ...US_LOCALE, regionCode });
-  const entries = createEntries(entryCount);
+  const entries = createEntries(entryCount, fillPattern);
+  const settings = fillPattern
+    ? {
+        ...SETTINGS,
+        businessName: fillText('W', MAX_BUSINESS_NAME_LENGTH),
+        businessContact: fillText(fillPattern, MAX_BUSINESS_CONTACT_LENGTH),
+      }
+    : SETTINGS;
   const range = { start: TEST_DATE, end: entries.at(-1)!.date };
   const options = { range, excludedSiteIds: [], includesNotes: true, includesEarnings: true };
   const invoice = {
@@ -73,42 +113,39 @@ function renderDocuments(entryCount: number, language: Language, regionCode: str
     billTo: 'Dana Kim, PO 4471\n200 Harbor Way, Portland, OR 97209',
     taxPercent: 8.875,
     paymentInstructions: 'Checks payable to Rivera Carpentry.\nBank transfers to alex@example.com.',
+    ...(fillPattern && {
+      number: fillText('W', MAX_INVOICE_NUMBER_LENGTH),
+      clientName: fillText('W', MAX_NAME_LENGTH),
+      billTo: fillText(fillPattern, MAX_INVOICE_TEXT_LENGTH),
+      paymentInstructions: fillText(fillPattern, MAX_INVOICE_TEXT_LENGTH),
+    }),
   };
   return {
     timesheet: renderTimesheet(
       entries,
       { ...options, format: 'timesheet' },
-      SETTINGS,
+      settings,
       localization,
     ),
-    invoice: renderInvoice(invoice, SETTINGS, localization),
+    invoice: renderInvoice(invoice, settings, localization),
   };
 }
 
-for (const [language, regionCode] of [
-  ['en', 'US'],
-  ['es', 'ES'],
-] as const) {
-  for (const entryCount of [1, 200]) {
-    test(`no page overflows with ${entryCount} entries in ${language}-${regionCode}`, async ({
-      page,
-    }, testInfo) => {
-      const maxHeight = getContentSize(getPageLayout({ regionCode })).height;
-      await page.emulateMedia({ media: 'print' });
+for (const [name, printCase] of Object.entries(PRINT_CASES)) {
+  test(`no page overflows with ${name}`, async ({ page }, testInfo) => {
+    const maxHeight = getContentSize(getPageLayout(printCase)).height;
+    await page.emulateMedia({ media: 'print' });
 
-      for (const [format, html] of Object.entries(
-        renderDocuments(entryCount, language, regionCode),
-      )) {
-        await page.setContent(html);
-        const path = testInfo.outputPath(`${format}-${language}-${entryCount}.pdf`);
-        const pdf = await page.pdf({ path, preferCSSPageSize: true });
-        const pageHeights = await page
-          .locator('.page')
-          .evaluateAll((pages) => pages.map((element) => element.clientHeight));
+    for (const [format, html] of Object.entries(renderDocuments(printCase))) {
+      await page.setContent(html);
+      const path = testInfo.outputPath(`${format}.pdf`);
+      const pdf = await page.pdf({ path, preferCSSPageSize: true });
+      const pageHeights = await page
+        .locator('.page')
+        .evaluateAll((pages) => pages.map((element) => element.clientHeight));
 
-        expect(Math.max(...pageHeights)).toBeLessThanOrEqual(maxHeight);
-        expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(pageHeights.length);
-      }
-    });
-  }
+      expect(Math.max(...pageHeights)).toBeLessThanOrEqual(maxHeight);
+      expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(pageHeights.length);
+    }
+  });
 }

@@ -71,6 +71,17 @@ describe('the timesheet', () => {
     expect((await shareTimesheet(app)).readTexts('.total .decimal')).toEqual(['25.00']);
   });
 
+  it('prints every line of a note that has more lines than a page', async () => {
+    const { app } = await createDocumentApp();
+    const lines = Array.from({ length: 200 }, (_, index) => String(index));
+    app.addEntries(buildEntry('7:00', '8:00', { note: lines.join('\n') }));
+
+    const paragraphs = (await shareTimesheet(app)).readTexts('.note p');
+
+    expect(paragraphs).toHaveLength(12);
+    expect(paragraphs.flatMap((text) => text.split(' / '))).toEqual(lines);
+  });
+
   it('omits earnings and notes when they are excluded', async () => {
     const { app } = await createDocumentApp();
     app.addEntries(buildEntry('7:00', '8:00', { note: 'Gate code 4417' }));

@@ -87,11 +87,13 @@ export function renderPagedDocument(
             <p>${fullTitle}</p>
             <p>${pageLabel}</p>
           </div>`;
-    return html`<div class="page">
-      ${header}
-      <table>
+    const pageTable =
+      pageRows.length > 0 &&
+      html`<table>
         ${renderTableHead(table)} ${pageRows.map((row) => row.markup)}
-      </table>
+      </table>`;
+    return html`<div class="page">
+      ${header} ${pageTable}
       ${index === pages.length - 1 && html`<div class="closing">${closing.markup}</div>`}
     </div>`;
   }

@@ -9,6 +9,8 @@ const LETTER_REGIONS = 'BZ CA CL CO CR DO GT MX NI PA PH PR SV US VE'.split(' ')
 const CHROMIUM_POINTS_PER_PX = 0.75;
 const WEBKIT_POINTS_PER_PX = 0.8;
 
+const MAX_LINE_COUNT = 12;
+
 export const FONT_SIZE_PX = 12;
 export const LINE_HEIGHT_PX = 16;
 export const CELL_PADDING_PX = 6;
@@ -31,16 +33,23 @@ export function getContentSize({ width, height, margin }: PageLayout): {
   };
 }
 
-/** Splits user text into the lines that are printed. Blank lines are dropped. */
+/**
+ * Splits user text into the lines that are printed. Blank lines are dropped, and the lines from
+ * `MAX_LINE_COUNT` on are joined, so that no text is taller than a page.
+ */
 export function splitLines(text: string | null): string[] {
-  return (text ?? '').split(/[\r\n]+/).filter((line) => line.trim() !== '');
+  const lines = (text ?? '').split(/[\r\n]+/).filter((line) => line.trim() !== '');
+  if (lines.length <= MAX_LINE_COUNT) return lines;
+  return [...lines.slice(0, MAX_LINE_COUNT - 1), lines.slice(MAX_LINE_COUNT - 1).join(' / ')];
 }
 
 /** Overestimates typical text in Helvetica, Roboto and Arial, in em. */
 function estimateCharacterWidth(character: string): number {
-  if (/[ .,:ijlt]/.test(character)) return 0.33;
+  if (/[ .,:/ijlt]/.test(character)) return 0.33;
   if (/[a-ln-vx-z\d$–à-ÿ]/.test(character)) return 0.58;
-  return /[A-LN-VX-Z]/.test(character) ? 0.75 : 1;
+  if (/[A-LN-VX-Z]/.test(character)) return 0.75;
+  // Emoji take two UTF-16 code units, and are wider than any letter.
+  return character.length > 1 ? 1.3 : 1.02;
 }
 
 function estimateWrappedLineCount(line: string, widthEm: number): number {

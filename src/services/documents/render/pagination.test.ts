@@ -7,7 +7,8 @@ describe('paginateRows', () => {
     ['keeps rows that fit on one page', [10, 10], [[10, 10]]],
     ['moves the last row to the page of the closing block', [10, 20], [[10], [20]]],
     ['uses the larger height on later pages', [60, 50, 50, 10], [[60], [50, 50], [10]]],
-    ['creates no empty page before an oversized row', [500, 10], [[500], [10]]],
+    ['moves a first row that does not fit below the opening', [70, 10], [[], [70], [10]]],
+    ['adds a page for a closing block that cannot follow the last row', [10, 70], [[10], [70], []]],
   ])('%s', (_, heights, expected) => {
     const pages = paginateRows(
       heights.map((height) => ({ height })),

@@ -7,7 +7,7 @@ export interface PageHeights {
 
 /**
  * Distributes `rows` over pages. The last row stays with the closing block, so that totals and
- * signature lines never stand on a page of their own.
+ * signature lines stand on a page without rows only when the two cannot share one.
  */
 export function paginateRows<Row extends { height: number }>(
   rows: readonly Row[],
@@ -17,8 +17,8 @@ export function paginateRows<Row extends { height: number }>(
   const pages = [page];
   let remainingHeight = firstPage;
   rows.forEach((row, index) => {
-    const requiredHeight = row.height + (index === rows.length - 1 ? closing : 0);
-    if (page.length > 0 && requiredHeight > remainingHeight) {
+    const staysWithClosing = index === rows.length - 1 && row.height + closing <= laterPage;
+    if (row.height + (staysWithClosing ? closing : 0) > remainingHeight) {
       page = [];
       pages.push(page);
       remainingHeight = laterPage;
@@ -26,5 +26,5 @@ export function paginateRows<Row extends { height: number }>(
     page.push(row);
     remainingHeight -= row.height;
   });
-  return pages;
+  return closing > remainingHeight ? [...pages, []] : pages;
 }
