@@ -6,7 +6,7 @@ import type { InvoiceContent, InvoiceDetails } from '@/domain/documents/invoice'
 import type { Settings } from '@/domain/settings';
 import { shareDocument } from '@/services/documents/documents';
 import { getInvoicePlan, type InvoiceOptions } from '@/services/documents/invoicePlan';
-import { getInvoiceFormValues } from '@/services/documents/invoices';
+import { getInvoiceFormValues, listInvoices } from '@/services/documents/invoices';
 
 import { grantPro } from './pro';
 import { createTestApp, type TestApp } from './testApp';
@@ -30,8 +30,14 @@ export async function createDocumentApp(settings: Partial<Settings> = {}) {
 }
 
 export function planInvoice(app: TestApp, overrides: Partial<InvoiceOptions> = {}) {
-  const defaults = { ...WEEK_OPTIONS, clientName: CLIENT_NAME, includesInvoicedEntries: false };
+  const defaults = { ...WEEK_OPTIONS, clientName: CLIENT_NAME, revisedInvoiceId: null };
   return getInvoicePlan(app.context, { ...defaults, ...overrides });
+}
+
+/** Returns the options that revise the recorded invoice with `invoiceNumber`, if there is one. */
+export function getRevisionOptions(app: TestApp, invoiceNumber = 'INV-0001') {
+  const invoice = listInvoices(app.context).find(({ number }) => number === invoiceNumber);
+  return { revisedInvoiceId: invoice?.id ?? null };
 }
 
 /** Returns the invoice that the prefilled form produces, without tax. */

@@ -95,9 +95,9 @@ export const documentsScenes: Scenes = {
   async 'invoice-overlap'(app) {
     await recordInvoice(app);
     await chooseCurrentPeriod(app);
-    await waitForMessage(app, 'documents.invoice.billAgain');
+    await app.getText(app.t('documents.invoice.replace', { number: 'INV-0001' })).waitFor();
   },
-  async 'invoice-added-time'(app) {
+  async 'invoice-changed-entries'(app) {
     await recordInvoice(app);
     const entry = (await app.listEntries()).find(({ date }) => date === TEST_DATE)!;
     await app.seedData({ entries: [{ ...entry, end: parseTime('16:30') }] });

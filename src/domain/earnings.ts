@@ -70,9 +70,17 @@ function calculateEntryPay(
   return rateCents === null ? null : calculatePay(split, rateCents, rule.otMultiplier);
 }
 
-/** Prices `entries`, which must be in time order and cover whole workweeks. */
-export function priceEntries(entries: WithSite<CountedEntry>[], rule: PayRule): PricedEntry[] {
+/**
+ * Prices `entries`, which must be in time order and cover whole workweeks. `precedingTime` counts
+ * toward the overtime thresholds first.
+ */
+export function priceEntries(
+  entries: WithSite<CountedEntry>[],
+  rule: PayRule,
+  precedingTime: readonly DatedMinutes[] = [],
+): PricedEntry[] {
   const splitEntry = createOvertimeSplitter(rule);
+  precedingTime.forEach(splitEntry);
   return entries.map((entry) => {
     const split = splitEntry(entry);
     return { ...entry, ...split, pay: calculateEntryPay(entry, split, rule) };

@@ -100,3 +100,12 @@ export function getBilledRange({ periodStart, periodEnd }: BilledWork): DateRang
 export function collectEntryIds(invoices: readonly BilledWork[]): Set<string> {
   return new Set(invoices.flatMap(({ lines }) => lines.map((line) => line.entryId)));
 }
+
+/** Finds the invoice that recording `work` replaces. An entry is on at most one invoice. */
+export function findRevisedInvoice(
+  invoices: readonly Invoice[],
+  work: BilledWork,
+): Invoice | undefined {
+  const entryIds = collectEntryIds([work]);
+  return invoices.find(({ lines }) => lines.some((line) => entryIds.has(line.entryId)));
+}

@@ -6,7 +6,7 @@ import { type NumberInputError, parseDecimal } from '../numberInput';
 import { unwrapNumber } from '../payForms';
 import {
   type BilledWork,
-  collectEntryIds,
+  findRevisedInvoice,
   type Invoice,
   type InvoiceDetails,
   invoiceSchema,
@@ -44,8 +44,7 @@ export function createInvoiceFormSchema(
       .max(MAX_INVOICE_NUMBER_LENGTH, invalidNumber)
       .superRefine((invoiceNumber, context) => {
         const conflict = findNumberConflict(invoices, invoiceNumber, work);
-        if (conflict?.kind !== 'duplicate') return;
-        context.addIssue({ code: 'custom', message: describeDuplicate(conflict.invoice) });
+        if (conflict) context.addIssue({ code: 'custom', message: describeDuplicate(conflict) });
       }),
     issueDate,
     termDays,
@@ -62,24 +61,6 @@ export function createInvoiceFormSchema(
   });
 }
 
-export function selectClientInvoices(invoices: readonly Invoice[], clientName: string): Invoice[] {
-  const clientKey = getClientKey(clientName);
-  return invoices.filter((invoice) => getClientKey(invoice.clientName) === clientKey);
-}
-
-/** Finds an invoice of the same entries, or of the same dates and at least one of the entries. */
-function findRevisedInvoice(invoices: Invoice[], work: BilledWork): Invoice | undefined {
-  const entryIds = collectEntryIds([work]);
-  return invoices.find((invoice) => {
-    const invoicedIds = [...collectEntryIds([invoice])];
-    const commonCount = invoicedIds.filter((id) => entryIds.has(id)).length;
-    const hasSameEntries = commonCount === entryIds.size && commonCount === invoicedIds.length;
-    const hasSameDates =
-      invoice.periodStart === work.periodStart && invoice.periodEnd === work.periodEnd;
-    return hasSameEntries || (hasSameDates && commonCount > 0);
-  });
-}
-
 /**
  * Prefills the form from `allInvoices`, which is newest first and includes deleted invoices.
  * A revision keeps the number and issue date of the recorded invoice.
@@ -90,11 +71,13 @@ export function createInvoiceFormValues(
   today: LocalDate,
 ): InvoiceFormValues {
   const invoices = allInvoices.filter((invoice) => invoice.deletedAt === null);
-  const revisedInvoice = findRevisedInvoice(selectClientInvoices(invoices, work.clientName), work);
-  const clientInvoice = revisedInvoice ?? selectClientInvoices(allInvoices, work.clientName)[0];
+  const revisedInvoice = findRevisedInvoice(invoices, work);
+  const clientKey = getClientKey(work.clientName);
+  const clientInvoice =
+    revisedInvoice ?? allInvoices.find((invoice) => getClientKey(invoice.clientName) === clientKey);
   const [newestInvoice] = allInvoices;
   return {
-    number: revisedInvoice?.number ?? getNextInvoiceNumber(invoices),
+    number: revisedInvoice?.number ?? getNextInvoiceNumber(allInvoices),
     issueDate: revisedInvoice?.issueDate ?? today,
     termDays: (clientInvoice ?? newestInvoice)?.termDays ?? DEFAULT_TERM_DAYS,
     billTo: clientInvoice?.billTo ?? '',

@@ -21,6 +21,8 @@ describe('getNextInvoiceNumber', () => {
     [['2027-001', 'INV-0040'], '2027-002'],
     [['INV-0002', 'inv-0003', 'INV-0004'], 'INV-0005'],
   ])('follows %j with %s', (numbers, expected) => {
-    expect(getNextInvoiceNumber(numbers.map((number) => ({ number })))).toBe(expected);
+    expect(getNextInvoiceNumber(numbers.map((number) => ({ number, deletedAt: null })))).toBe(
+      expected,
+    );
   });
 });

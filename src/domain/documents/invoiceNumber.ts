@@ -1,15 +1,9 @@
-import { type BilledWork, collectEntryIds, type Invoice } from './invoice';
+import { type BilledWork, findRevisedInvoice, type Invoice } from './invoice';
 
 const FIRST_INVOICE_NUMBER = 'INV-0001';
 const LAST_DIGITS_PATTERN = /\d+(?=\D*$)/;
 /** The counter of a number that ends in a year, such as `14/2027`. */
 const DIGITS_BEFORE_YEAR_PATTERN = /\d+(?=\/20\d\d$)/;
-
-/** A recorded invoice with the same number: a `revision` replaces it, a `duplicate` is refused. */
-export interface NumberConflict {
-  kind: 'revision' | 'duplicate';
-  invoice: Invoice;
-}
 
 function getNumberKey(invoiceNumber: string): string {
   return invoiceNumber.replace(/\s/g, '').toLowerCase();
@@ -26,25 +20,29 @@ export function incrementInvoiceNumber(invoiceNumber: string): string {
   );
 }
 
-/** Returns the first unused number after that of the newest invoice, which is `invoices[0]`. */
-export function getNextInvoiceNumber(invoices: readonly Pick<Invoice, 'number'>[]): string {
+/**
+ * Returns the first unused number from that of `allInvoices[0]`, the newest invoice. A deleted
+ * invoice frees its number, and the sequence resumes there.
+ */
+export function getNextInvoiceNumber(
+  allInvoices: readonly Pick<Invoice, 'number' | 'deletedAt'>[],
+): string {
+  const invoices = allInvoices.filter((invoice) => invoice.deletedAt === null);
   const usedKeys = new Set(invoices.map((invoice) => getNumberKey(invoice.number)));
-  let candidate = invoices[0]?.number ?? FIRST_INVOICE_NUMBER;
+  let candidate = allInvoices[0]?.number ?? FIRST_INVOICE_NUMBER;
   while (usedKeys.has(getNumberKey(candidate))) candidate = incrementInvoiceNumber(candidate);
   return candidate;
 }
 
-/** Reusing a number is a revision only when `work` bills an entry of the recorded invoice. */
+/** Finds the invoice that has `invoiceNumber`, unless `work` revises that invoice. */
 export function findNumberConflict(
   invoices: readonly Invoice[],
   invoiceNumber: string,
   work: BilledWork,
-): NumberConflict | null {
-  const invoice = invoices.find(
-    ({ number }) => getNumberKey(number) === getNumberKey(invoiceNumber),
+): Invoice | undefined {
+  const revisedInvoice = findRevisedInvoice(invoices, work);
+  const numberKey = getNumberKey(invoiceNumber);
+  return invoices.find(
+    (invoice) => invoice !== revisedInvoice && getNumberKey(invoice.number) === numberKey,
   );
-  if (!invoice) return null;
-  const entryIds = collectEntryIds([invoice]);
-  const isRevision = work.lines.some((line) => entryIds.has(line.entryId));
-  return { kind: isRevision ? 'revision' : 'duplicate', invoice };
 }

@@ -53,7 +53,7 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
               options={clients.map(({ name }) => ({ value: name, label: name }))}
               value={invoiceOptions.clientName}
               onSelect={(clientName) =>
-                updateChoices({ clientName, includesInvoicedEntries: false })
+                updateChoices({ clientName, range: null, revisedInvoiceId: null })
               }
             />
           )}

@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Banner, Button, StackPage } from '@/components';
-import { type InvoiceDetails, MAX_INVOICE_NUMBER_LENGTH } from '@/domain/documents/invoice';
+import {
+  findRevisedInvoice,
+  type InvoiceDetails,
+  MAX_INVOICE_NUMBER_LENGTH,
+} from '@/domain/documents/invoice';
 import { createInvoiceFormSchema, type InvoiceFormValues } from '@/domain/documents/invoiceForm';
-import { findNumberConflict } from '@/domain/documents/invoiceNumber';
 import { useDiscardGuard } from '@/hooks/discardGuard';
 import { useInvoiceFormValues, useInvoices } from '@/hooks/documents';
 import { useSettings } from '@/hooks/settings';
@@ -37,7 +40,6 @@ export function InvoiceDetailsScreen({
     defaultValues: storedValues,
   });
   const values = useWatch({ control });
-  const conflict = findNumberConflict(invoices, values.number ?? '', work);
 
   // Sharing from the next screen stores the details, so `formState.isDirty` would be outdated.
   const serializeDetails = (input: unknown): string => JSON.stringify(schema.safeParse(input).data);
@@ -72,7 +74,7 @@ export function InvoiceDetailsScreen({
       <InvoiceFields
         control={control}
         clientName={work.clientName}
-        revisedNumber={conflict?.kind === 'revision' ? conflict.invoice.number : undefined}
+        revisedNumber={findRevisedInvoice(invoices, work)?.number}
       />
     </StackPage>
   );

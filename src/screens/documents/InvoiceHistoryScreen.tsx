@@ -15,12 +15,15 @@ import { useLocalization } from '@/locales/LocalizationContext';
 import type { StackScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
+import { useOpenInvoice } from './useOpenInvoice';
+
 export function InvoiceHistoryScreen({
   navigation,
 }: StackScreenProps<'InvoiceHistory'>): ReactElement {
   const { t, formatDateRange, formatMoney } = useLocalization();
   const listProps = usePageListProps();
   const invoices = useInvoices();
+  const openInvoice = useOpenInvoice();
   const isEmpty = invoices.length === 0;
 
   function renderInvoice({ item: invoice, index }: ListRenderItemInfo<Invoice>): ReactElement {
@@ -30,12 +33,7 @@ export function InvoiceHistoryScreen({
           title={invoice.number}
           subtitle={`${invoice.clientName}\n${formatDateRange(getBilledRange(invoice), 'monthDayYear')}`}
           figure={formatMoney(calculateInvoiceTotals(invoice).totalCents, invoice.currency)}
-          onPress={() =>
-            navigation.navigate('ExportPreview', {
-              request: { format: 'invoice', invoice },
-              invoiceId: invoice.id,
-            })
-          }
+          onPress={() => openInvoice(invoice)}
         />
       </ListGroupItem>
     );

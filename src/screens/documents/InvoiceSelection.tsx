@@ -6,12 +6,12 @@ import { type InvoiceOptions, useInvoicePlan } from '@/hooks/documents';
 import { useMoneyFormatter } from '@/hooks/earnings';
 import { useLocalization } from '@/locales/LocalizationContext';
 
+import { InvoiceChangeWarning } from './InvoiceChangeWarning';
 import { MissingRateBanners } from './MissingRateBanners';
 import { OverlapWarning } from './OverlapWarning';
 import { SiteChecklist } from './SiteChecklist';
 import { TotalsCard } from './TotalsCard';
 import { UnassignedTimeLinks } from './UnassignedTimeLinks';
-import { UnbilledTimeWarnings } from './UnbilledTimeWarnings';
 import { UncountedTimeLinks } from './UncountedTimeLinks';
 import type { UpdateChoices } from './useExportChoices';
 
@@ -22,18 +22,15 @@ interface InvoiceSelectionProps {
 
 /** The sites of an invoice, and the time that it leaves out. */
 export function InvoiceSelection({ options, onChange }: InvoiceSelectionProps): ReactElement {
-  const { t } = useLocalization();
+  const { t, formatDate, formatMinutes } = useLocalization();
   const plan = useInvoicePlan(options);
-  const { siteTotals } = plan;
-  const { range, excludedSiteIds, includesInvoicedEntries } = options;
+  const { siteTotals, overlaps, earlierTime, invoiceChange } = plan;
+  const { range, excludedSiteIds } = options;
   return (
     <>
       <MissingRateBanners siteTotals={plan.unratedSites} />
-      <OverlapWarning
-        plan={plan}
-        includesInvoicedEntries={includesInvoicedEntries}
-        onChange={onChange}
-      />
+      {invoiceChange && <InvoiceChangeWarning change={invoiceChange} onChange={onChange} />}
+      <OverlapWarning overlaps={overlaps} options={options} onChange={onChange} />
       {siteTotals.length > 0 && (
         <SiteChecklist
           siteTotals={siteTotals}
@@ -41,14 +38,27 @@ export function InvoiceSelection({ options, onChange }: InvoiceSelectionProps): 
           onChange={onChange}
         />
       )}
-      {siteTotals.length === 0 && plan.invoicedMinutes === 0 && (
+      {siteTotals.length === 0 && overlaps.every(({ minutes }) => minutes === 0) && (
         <Banner
           icon="calendar-clear"
           title={t('documents.invoice.emptyTitle')}
           body={t('documents.invoice.emptyBody')}
         />
       )}
-      <UnbilledTimeWarnings plan={plan} range={range} onChange={onChange} />
+      {earlierTime && (
+        <Banner
+          tone="warning"
+          title={t('documents.invoice.earlierTitle')}
+          body={t('documents.invoice.earlierBody', {
+            duration: formatMinutes(earlierTime.minutes),
+            date: formatDate(earlierTime.start, 'monthDayYear'),
+          })}
+          action={{
+            label: t('documents.invoice.includeEarlier'),
+            onPress: () => onChange({ range: { ...range, start: earlierTime.start } }),
+          }}
+        />
+      )}
       <UnassignedTimeLinks siteTotals={plan.unassignedSites} range={range} />
       <UncountedTimeLinks time={plan.uncountedTime} />
     </>

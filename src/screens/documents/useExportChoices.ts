@@ -19,7 +19,7 @@ export interface ExportChoices {
   excludedSiteIds: (string | null)[];
   includesNotes: boolean;
   includesEarnings: boolean;
-  includesInvoicedEntries: boolean;
+  revisedInvoiceId: string | null;
 }
 
 export type UpdateChoices = (changes: Partial<ExportChoices>) => void;
@@ -43,7 +43,7 @@ const INITIAL_CHOICES: ExportChoices = {
   includesNotes: true,
   // Whoever signs a timesheet is not always meant to know the worker's pay.
   includesEarnings: false,
-  includesInvoicedEntries: false,
+  revisedInvoiceId: null,
 };
 
 export function useExportChoices(initialRange: DateRange | undefined): ExportChoicesState {
@@ -56,8 +56,7 @@ export function useExportChoices(initialRange: DateRange | undefined): ExportCho
     clientName: clients[0]?.name ?? null,
   });
 
-  const { format, excludedSiteIds, includesNotes, includesEarnings, includesInvoicedEntries } =
-    choices;
+  const { format, excludedSiteIds, includesNotes, includesEarnings, revisedInvoiceId } = choices;
   const client =
     format === 'invoice'
       ? (clients.find(({ name }) => name === choices.clientName) ?? clients[0])
@@ -70,8 +69,6 @@ export function useExportChoices(initialRange: DateRange | undefined): ExportCho
     clients,
     range,
     entryRequest: format === 'invoice' ? null : { ...options, format, includesEarnings },
-    invoiceOptions: client
-      ? { ...options, clientName: client.name, includesInvoicedEntries }
-      : null,
+    invoiceOptions: client ? { ...options, clientName: client.name, revisedInvoiceId } : null,
   };
 }

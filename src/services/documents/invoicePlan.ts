@@ -8,19 +8,17 @@ import {
 } from '@/domain/documents/billedWork';
 import { applyExportOptions, type ExportOptions } from '@/domain/documents/documentRequest';
 import { type BilledWork, collectEntryIds, type Invoice } from '@/domain/documents/invoice';
-import { selectClientInvoices } from '@/domain/documents/invoiceForm';
 import { type PricedEntry, sumEarnings } from '@/domain/earnings';
 import { calculatePeriodTotals, type SiteTotal } from '@/domain/periodTotals';
-import type { Site } from '@/domain/site';
-import { groupBy } from '@/utils/collections';
+import { groupBy, indexById } from '@/utils/collections';
 
 import type { AppContext } from '../context';
 import { listPricedEntries } from '../pay/pricedEntries';
 import { listClientNames } from '../sites/siteQueries';
 import { getToday } from '../time';
+import { type BillingDiscrepancies, findBillingDiscrepancies } from './billingDiscrepancies';
 import { type ExportSummary, findUncountedTime, hasUncountedTime } from './exportSummary';
-import { listInvoices } from './invoices';
-import { findUnbilledTime, type UnbilledTime } from './unbilledTime';
+import { groupInvoicesByClient, listInvoices } from './invoices';
 
 export interface ClientOption {
   name: string;
@@ -29,25 +27,31 @@ export interface ClientOption {
 
 export interface InvoiceOptions extends ExportOptions {
   clientName: string;
-  includesInvoicedEntries: boolean;
+  /** The recorded invoice to replace. The entries of every other invoice are left out. */
+  revisedInvoiceId: string | null;
+}
+
+/** A recorded invoice that covers a selected entry or a date of the range. */
+export interface InvoiceOverlap {
+  invoice: Invoice;
+  /** The minutes of the selected entries that are on `invoice`. */
+  minutes: number;
+  isRevisable: boolean;
 }
 
 /** What an invoice would bill, and everything that it would leave out. */
-export interface InvoicePlan extends ExportSummary, UnbilledTime {
+export interface InvoicePlan extends ExportSummary, BillingDiscrepancies {
   /** Null while there is nothing to bill or a selected site has no rate. */
   work: BilledWork | null;
   unratedSites: SiteTotal[];
   /** Time in the range that belongs to no client: without a site, or at a site without a client. */
   unassignedSites: SiteTotal[];
-  /** The invoices that cover a selected entry or a date of the range. */
-  overlappingInvoices: Invoice[];
-  /** The selected minutes that are on a recorded invoice. */
-  invoicedMinutes: number;
+  overlaps: InvoiceOverlap[];
 }
 
 /** Lists the clients, those with the most minutes in `range` first. */
 export function listClientOptions(context: AppContext, range: DateRange): ClientOption[] {
-  const invoices = listInvoices(context);
+  const invoicesByClient = groupInvoicesByClient(context, listInvoices(context));
   const today = getToday(context.clock);
   const entriesByClient = groupBy(listPricedEntries(context, range), (entry) =>
     getClientKey(entry.site?.clientName ?? ''),
@@ -58,17 +62,32 @@ export function listClientOptions(context: AppContext, range: DateRange): Client
     .sort((a, b) => getMinutes(b) - getMinutes(a))
     .map((name) => ({
       name,
-      defaultRange: getDefaultInvoiceRange(selectClientInvoices(invoices, name), range, today),
+      defaultRange: getDefaultInvoiceRange(
+        invoicesByClient.get(getClientKey(name)) ?? [],
+        range,
+        today,
+      ),
     }));
 }
 
-/** An entry that was rounded to 0 minutes has no invoice line, so it is never billable. */
-function listClientEntries(
+function listOverlaps(
   context: AppContext,
-  range: DateRange,
-  clientName: string,
-): PricedEntry[] {
-  return listPricedEntries(context, range, { clientName }).filter((entry) => entry.minutes > 0);
+  options: InvoiceOptions,
+  invoices: Invoice[],
+  clientInvoices: Invoice[],
+): InvoiceOverlap[] {
+  const { range, clientName } = options;
+  const clientEntries = listPricedEntries(context, range, { clientName });
+  const entriesById = indexById(applyExportOptions(clientEntries, options));
+  return invoices.flatMap((invoice) => {
+    const entries = [...collectEntryIds([invoice])].flatMap((id) => entriesById.get(id) ?? []);
+    const minutes = sumMinutes(entries);
+    const isClientInvoice = clientInvoices.includes(invoice);
+    const hasCommonDate = invoice.periodStart <= range.end && invoice.periodEnd >= range.start;
+    return minutes > 0 || (isClientInvoice && hasCommonDate)
+      ? { invoice, minutes, isRevisable: isClientInvoice && minutes > 0 }
+      : [];
+  });
 }
 
 function createBilledWork(
@@ -83,51 +102,52 @@ function createBilledWork(
 }
 
 export function getInvoicePlan(context: AppContext, options: InvoiceOptions): InvoicePlan {
-  const { range, clientName, includesInvoicedEntries } = options;
+  const { range, clientName, revisedInvoiceId } = options;
+  const clientKey = getClientKey(clientName);
   const invoices = listInvoices(context);
-  const clientInvoices = selectClientInvoices(invoices, clientName);
-  // All invoices count, so that renaming a client does not make its entries billable again.
-  const invoicedIds = collectEntryIds(invoices);
-  const isBillable = (entry: PricedEntry): boolean =>
-    includesInvoicedEntries || !invoicedIds.has(entry.id);
-  const mayBelongToClient = (site: Site | null): boolean =>
-    getClientKey(site?.clientName ?? clientName) === getClientKey(clientName);
+  const clientInvoices = groupInvoicesByClient(context, invoices).get(clientKey) ?? [];
+  const isRetained = (invoice: Invoice): boolean => invoice.id !== revisedInvoiceId;
+  // Other clients' invoices count too, because an entry can move to another client's site.
+  const invoicedEntryIds = collectEntryIds(invoices.filter(isRetained));
+  const invoicedRegularTime = clientInvoices
+    .filter(isRetained)
+    .flatMap(({ lines }) => lines.filter((line) => line.otMultiplier === null));
 
-  const clientEntries = listClientEntries(context, range, clientName);
-  const selectedEntries = applyExportOptions(clientEntries, options);
-  const selectedIds = new Set(selectedEntries.map((entry) => entry.id));
-  const billedEntries = selectedEntries.filter(isBillable);
+  // An entry that was rounded to 0 minutes has no invoice line, so it is never billable.
+  const billableEntries = listPricedEntries(context, range, {
+    clientName,
+    invoicedEntryIds,
+    invoicedRegularTime,
+  }).filter((entry) => entry.minutes > 0);
+  const billedEntries = applyExportOptions(billableEntries, options);
   const unratedEntries = billedEntries.filter((entry) => entry.pay === null);
   const unassignedEntries = listPricedEntries(context, range).filter(
     ({ site }) => !site?.clientName,
   );
-  const uncountedTime = findUncountedTime(context, range, mayBelongToClient);
-  const { earlierTime, addedTime } = findUnbilledTime(context, clientName, range, invoices);
-  const uncorrectedTime = includesInvoicedEntries ? null : addedTime;
+  const uncountedTime = findUncountedTime(
+    context,
+    range,
+    (site) => !site?.clientName || getClientKey(site.clientName) === clientKey,
+  );
+  const { earlierTime, invoiceChange } = findBillingDiscrepancies(context, {
+    clientName,
+    clientInvoices,
+    invoicedEntryIds,
+    periodStart: range.start,
+  });
 
   return {
     work: createBilledWork(context, options, billedEntries),
     entryCount: billedEntries.length,
     totals: sumEarnings(billedEntries),
-    siteTotals: calculatePeriodTotals(range, clientEntries.filter(isBillable)).siteTotals,
+    siteTotals: calculatePeriodTotals(range, billableEntries).siteTotals,
     uncountedTime,
     omitsTime:
-      hasUncountedTime(uncountedTime) ||
-      unassignedEntries.length > 0 ||
-      earlierTime !== null ||
-      uncorrectedTime !== null,
+      hasUncountedTime(uncountedTime) || unassignedEntries.length > 0 || earlierTime !== null,
     unratedSites: calculatePeriodTotals(range, unratedEntries).siteTotals,
     unassignedSites: calculatePeriodTotals(range, unassignedEntries).siteTotals,
-    overlappingInvoices: [
-      ...new Set([
-        ...invoices.filter(({ lines }) => lines.some((line) => selectedIds.has(line.entryId))),
-        ...clientInvoices.filter(
-          ({ periodStart, periodEnd }) => periodStart <= range.end && periodEnd >= range.start,
-        ),
-      ]),
-    ],
-    invoicedMinutes: sumMinutes(selectedEntries.filter((entry) => invoicedIds.has(entry.id))),
+    overlaps: listOverlaps(context, options, invoices, clientInvoices),
     earlierTime,
-    addedTime: uncorrectedTime,
+    invoiceChange: invoiceChange && isRetained(invoiceChange.invoice) ? invoiceChange : null,
   };
 }

@@ -1,5 +1,5 @@
 import { buildEntry } from '@test/builders';
-import { createDocumentApp, draftInvoice, shareInvoice } from '@test/documents';
+import { createDocumentApp, draftInvoice, getRevisionOptions, shareInvoice } from '@test/documents';
 import type { TestApp } from '@test/testApp';
 
 import { StorageWriteError } from '../commitChange';
@@ -56,7 +56,7 @@ describe('the invoice number', () => {
 
   it('is reused by a revision of the same entries', async () => {
     await shareInvoice(app);
-    await shareInvoice(app, draftInvoice(app, { includesInvoicedEntries: true }, DETAILS));
+    await shareInvoice(app, draftInvoice(app, getRevisionOptions(app), DETAILS));
 
     expect(listInvoices(app.context)).toMatchObject([{ number: 'INV-0001', ...DETAILS }]);
   });
@@ -66,7 +66,23 @@ describe('the invoice number', () => {
     const { siteId } = app.listEntries()[0]!;
     app.addEntries(buildEntry('2027-01-05 7:00', '8:00', { siteId }));
 
-    expect(draftInvoice(app, { includesInvoicedEntries: true }).number).toBe('INV-0001');
+    expect(draftInvoice(app, getRevisionOptions(app)).number).toBe('INV-0001');
+  });
+
+  it('changes without recording the same entries twice', async () => {
+    const invoice = draftInvoice(app);
+    await shareInvoice(app, invoice);
+    await shareInvoice(app, { ...invoice, number: '2027-114' });
+
+    expect(listInvoices(app.context)).toMatchObject([{ number: '2027-114' }]);
+  });
+
+  it('resumes at the edited number of a deleted invoice', async () => {
+    await shareInvoice(app, draftInvoice(app, {}, { number: '2027-114' }));
+
+    deleteInvoice(app.context, listInvoices(app.context)[0]!.id);
+
+    expect(draftInvoice(app).number).toBe('2027-114');
   });
 
   it('is rejected as a duplicate for other entries, in any letter case', async () => {

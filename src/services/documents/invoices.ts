@@ -1,6 +1,10 @@
+import { findEntry } from '@/db/entries';
 import { listAllInvoices, markInvoiceDeleted, upsertInvoice } from '@/db/invoices';
+import { findSite } from '@/db/sites';
+import { getClientKey } from '@/domain/client';
 import {
   type BilledWork,
+  findRevisedInvoice,
   type Invoice,
   type InvoiceContent,
   invoiceSchema,
@@ -10,9 +14,11 @@ import { findNumberConflict } from '@/domain/documents/invoiceNumber';
 import { AppError } from '@/locales/errorMessage';
 import { describeDuplicateNumber } from '@/locales/invoiceText';
 import type { Localization } from '@/locales/localization';
+import { groupBy } from '@/utils/collections';
 
 import { commitChange } from '../commitChange';
 import type { AppContext } from '../context';
+import { listClientNames } from '../sites/siteQueries';
 import { getToday } from '../time';
 
 export class DuplicateInvoiceNumberError extends AppError {
@@ -30,6 +36,28 @@ export function listInvoices({ db }: AppContext): Invoice[] {
   return listAllInvoices(db).filter((invoice) => invoice.deletedAt === null);
 }
 
+function findCurrentClientName({ db }: AppContext, invoice: Invoice): string {
+  for (const { entryId } of invoice.lines) {
+    const site = findSite(db, findEntry(db, entryId)?.siteId ?? null);
+    if (site?.clientName) return site.clientName;
+  }
+  return invoice.clientName;
+}
+
+/** Groups `invoices` by client key. The invoices of a renamed client follow their entries. */
+export function groupInvoicesByClient(
+  context: AppContext,
+  invoices: readonly Invoice[],
+): Map<string, Invoice[]> {
+  const clientKeys = new Set(listClientNames(context).map(getClientKey));
+  return groupBy(invoices, (invoice) => {
+    const clientKey = getClientKey(invoice.clientName);
+    return clientKeys.has(clientKey)
+      ? clientKey
+      : getClientKey(findCurrentClientName(context, invoice));
+  });
+}
+
 export function getInvoiceFormValues(context: AppContext, work: BilledWork): InvoiceFormValues {
   return createInvoiceFormValues(listAllInvoices(context.db), work, getToday(context.clock));
 }
@@ -40,14 +68,16 @@ export function getInvoiceFormValues(context: AppContext, work: BilledWork): Inv
  * @throws DuplicateInvoiceNumberError
  */
 export function recordInvoice(context: AppContext, content: InvoiceContent): () => void {
-  const conflict = findNumberConflict(listInvoices(context), content.number, content);
-  if (conflict?.kind === 'duplicate') throw new DuplicateInvoiceNumberError(conflict.invoice);
-  const id = conflict?.invoice.id ?? context.createId();
-  const createdAt = conflict?.invoice.createdAt ?? context.clock.now();
+  const invoices = listInvoices(context);
+  const conflict = findNumberConflict(invoices, content.number, content);
+  if (conflict) throw new DuplicateInvoiceNumberError(conflict);
+  const revisedInvoice = findRevisedInvoice(invoices, content);
+  const id = revisedInvoice?.id ?? context.createId();
+  const createdAt = revisedInvoice?.createdAt ?? context.clock.now();
   const invoice = invoiceSchema.parse({ ...content, id, createdAt, deletedAt: null });
   commitChange(context, (db) => upsertInvoice(db, invoice));
   return () => {
-    if (conflict) commitChange(context, (db) => upsertInvoice(db, conflict.invoice));
+    if (revisedInvoice) commitChange(context, (db) => upsertInvoice(db, revisedInvoice));
     else deleteInvoice(context, id);
   };
 }

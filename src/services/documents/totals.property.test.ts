@@ -8,6 +8,7 @@ import {
   CLIENT_NAME,
   createDocumentApp,
   draftInvoice,
+  getRevisionOptions,
   shareCsv,
   shareInvoice,
   shareTimesheet,
@@ -95,10 +96,7 @@ function readSheetTotals({ context }: TestApp, range: DateRange) {
 async function readDocumentTotals(app: TestApp, range: DateRange) {
   const { rows } = await shareCsv(app, { range });
   const timesheet = await shareTimesheet(app, { range });
-  const invoice = await shareInvoice(
-    app,
-    draftInvoice(app, { range, includesInvoicedEntries: true }),
-  );
+  const invoice = await shareInvoice(app, draftInvoice(app, { range, ...getRevisionOptions(app) }));
   const readTotals = ({ readTexts }: typeof invoice, selectors: [string, string, string]) => ({
     minutes: sumDurations(readTexts(selectors[0])),
     overtimeMinutes: sumDurations(readTexts(selectors[1])),

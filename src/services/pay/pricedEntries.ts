@@ -4,7 +4,7 @@ import { getClientKey } from '@/domain/client';
 import { selectCountedEntries } from '@/domain/countedTime';
 import { type DateRange, isDateInRange } from '@/domain/dates';
 import { type PricedEntry, priceEntries, toPayRule } from '@/domain/earnings';
-import { expandToWorkweeks } from '@/domain/overtime';
+import { type DatedMinutes, expandToWorkweeks } from '@/domain/overtime';
 import type { Site } from '@/domain/site';
 
 import type { AppContext } from '../context';
@@ -12,6 +12,10 @@ import type { AppContext } from '../context';
 export interface PricingOptions {
   /** Keeps only this client's entries, and counts overtime from those entries alone. */
   clientName?: string;
+  /** Entries to leave out. */
+  invoicedEntryIds?: ReadonlySet<string>;
+  /** Time that was billed as regular. It counts toward the thresholds before any entry does. */
+  invoicedRegularTime?: readonly DatedMinutes[];
 }
 
 function belongsToClient(site: Site | null, clientName: string): boolean {
@@ -26,14 +30,16 @@ function belongsToClient(site: Site | null, clientName: string): boolean {
 export function listPricedEntries(
   context: AppContext,
   range: DateRange,
-  { clientName }: PricingOptions = {},
+  { clientName, invoicedEntryIds, invoicedRegularTime }: PricingOptions = {},
 ): PricedEntry[] {
   const { db } = context;
   const settings = context.settings.get();
   const rule = toPayRule(settings);
   const storedEntries = listEntriesInDateRange(db, expandToWorkweeks(range, rule.workweekStartDay));
-  const entries = attachSites(db, selectCountedEntries(storedEntries, settings)).filter(
-    (entry) => clientName === undefined || belongsToClient(entry.site, clientName),
+  const entries = attachSites(db, selectCountedEntries(storedEntries, settings))
+    .filter((entry) => clientName === undefined || belongsToClient(entry.site, clientName))
+    .filter((entry) => !invoicedEntryIds?.has(entry.id));
+  return priceEntries(entries, rule, invoicedRegularTime).filter((entry) =>
+    isDateInRange(entry.date, range),
   );
-  return priceEntries(entries, rule).filter((entry) => isDateInRange(entry.date, range));
 }
