@@ -32,6 +32,7 @@ function defineSite(index: 0 | 1 | 2 | 3, name: string, overrides: Partial<Site>
     wifiSsids: [],
     clientName: null,
     rateCents: null,
+    pastRates: [],
     deletedAt: null,
     createdAt: 0,
     ...overrides,

@@ -53,6 +53,7 @@ export function buildSite(overrides: Partial<Site> = {}): Site {
     wifiSsids: [],
     clientName: null,
     rateCents: null,
+    pastRates: [],
     deletedAt: null,
     createdAt: parseTime('2026-12-01 12:00'),
     ...overrides,

@@ -11,12 +11,13 @@ import {
   type OvertimeSplit,
   resolveWorkweekStartDay,
 } from './overtime';
+import { findRateOnDate, getDefaultRateHistory, type RateHistory } from './rates';
 import type { Settings } from './settings';
 import type { WithSite } from './site';
 
 export interface PayRule extends OvertimeRule {
   otMultiplier: number;
-  defaultRateCents: number | null;
+  defaultRates: RateHistory;
 }
 
 export interface Pay {
@@ -50,9 +51,10 @@ export interface ShiftPayBasis {
 }
 
 export function toPayRule(settings: Settings): PayRule {
-  const { dailyOtHours, weeklyOtHours, otMultiplier, defaultRateCents } = settings;
+  const { dailyOtHours, weeklyOtHours, otMultiplier } = settings;
+  const defaultRates = getDefaultRateHistory(settings);
   const workweekStartDay = resolveWorkweekStartDay(settings);
-  return { dailyOtHours, weeklyOtHours, workweekStartDay, otMultiplier, defaultRateCents };
+  return { dailyOtHours, weeklyOtHours, workweekStartDay, otMultiplier, defaultRates };
 }
 
 export function calculatePay(split: OvertimeSplit, rateCents: number, otMultiplier: number): Pay {
@@ -62,11 +64,11 @@ export function calculatePay(split: OvertimeSplit, rateCents: number, otMultipli
 }
 
 function calculateEntryPay(
-  entry: WithSite<TimeEntry>,
+  { site, date }: WithSite<TimeEntry>,
   split: OvertimeSplit,
   rule: PayRule,
 ): Pay | null {
-  const rateCents = entry.rateCents ?? entry.site?.rateCents ?? rule.defaultRateCents;
+  const rateCents = (site && findRateOnDate(site, date)) ?? findRateOnDate(rule.defaultRates, date);
   return rateCents === null ? null : calculatePay(split, rateCents, rule.otMultiplier);
 }
 

@@ -47,8 +47,6 @@ export interface TimeEntry {
   note: string | null;
   /** In order of `start`. */
   breaks: Break[];
-  /** The hourly rate that applied before a later rate change. Overrides the site's and default. */
-  rateCents: number | null;
   submissionId: string | null;
   /** The rounded minutes that were submitted. Later rounding changes do not affect them. */
   submittedMinutes: number | null;
@@ -93,7 +91,6 @@ export function createRunningEntry(
     status: 'running',
     note: null,
     breaks: [],
-    rateCents: null,
     submissionId: null,
     submittedMinutes: null,
   };

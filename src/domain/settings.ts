@@ -17,6 +17,16 @@ export const MAX_LOGO_URI_LENGTH = 1_400_000;
 
 export const rateCentsSchema = z.int().positive().max(MAX_RATE_CENTS);
 
+/** Oldest first. Each rate applied until the day before `replacedOn`. */
+export const pastRatesSchema = z
+  .array(z.object({ rateCents: rateCentsSchema.nullable(), replacedOn: z.iso.date() }))
+  .refine(
+    (rates) => rates.every((rate, index) => rate.replacedOn > (rates[index - 1]?.replacedOn ?? '')),
+    'replacedOn must increase with each past rate',
+  );
+
+export type PastRates = z.infer<typeof pastRatesSchema>;
+
 function hasValidCustomPeriod({ periodType, periodStart, periodEnd }: PayPeriodRule): boolean {
   if (periodType !== 'custom') return true;
   if (!periodStart || !periodEnd) return false;
@@ -38,6 +48,7 @@ export const settingsSchema = z
     /** 0 for Sunday to 6 for Saturday. Null derives the day from the pay period. */
     workweekStartDay: z.int().min(0).max(6).nullable(),
     defaultRateCents: rateCentsSchema.nullable(),
+    pastDefaultRates: pastRatesSchema,
     currency: z.string().regex(/^[A-Z]{3}$/),
     businessName: z.string().max(MAX_BUSINESS_NAME_LENGTH).nullable(),
     businessContact: z.string().max(MAX_BUSINESS_CONTACT_LENGTH).nullable(),
@@ -71,6 +82,7 @@ export function createDefaultSettings(device: DeviceLocale): Settings {
     otMultiplier: 1.5,
     workweekStartDay: null,
     defaultRateCents: null,
+    pastDefaultRates: [],
     currency: device.currencyCode ?? 'USD',
     businessName: null,
     businessContact: null,

@@ -1,4 +1,5 @@
 import type { Timestamp } from './dates';
+import type { PastRates } from './settings';
 
 export const SITE_COLORS = [
   '#3B82F6',
@@ -34,6 +35,7 @@ export interface Site extends Coordinates {
   clientName: string | null;
   /** Overrides the default hourly rate. */
   rateCents: number | null;
+  pastRates: PastRates;
   /** A deleted site keeps its row, so that past entries keep their name, client and rate. */
   deletedAt: Timestamp | null;
   createdAt: Timestamp;

@@ -34,7 +34,10 @@ export type SiteFormErrorCode =
   | 'ssidLimit';
 
 /** The fields of a site that the user edits. */
-export interface SiteInput extends Omit<Site, 'id' | 'rateCents' | 'createdAt' | 'deletedAt'> {
+export interface SiteInput extends Omit<
+  Site,
+  'id' | 'rateCents' | 'pastRates' | 'createdAt' | 'deletedAt'
+> {
   /** Null keeps the stored rate. */
   rateChange: RateChange | null;
 }

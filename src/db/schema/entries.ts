@@ -18,7 +18,6 @@ export const entries = sqliteTable(
     source: text('source').$type<EntrySource>().notNull(),
     status: text('status').$type<EntryStatus>().notNull(),
     note: text('note'),
-    rateCents: integer('rate_cents'),
     submissionId: text('submission_id'),
     submittedMinutes: integer('submitted_minutes'),
     updatedAt: integer('updated_at').notNull(),

@@ -1,5 +1,6 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { PastRates } from '@/domain/settings';
 import type { SiteColor } from '@/domain/site';
 
 export const sites = sqliteTable('sites', {
@@ -13,6 +14,7 @@ export const sites = sqliteTable('sites', {
   wifiSsids: text('wifi_ssids', { mode: 'json' }).$type<string[]>().notNull(),
   clientName: text('client_name'),
   rateCents: integer('rate_cents'),
+  pastRates: text('past_rates', { mode: 'json' }).$type<PastRates>().notNull(),
   deletedAt: integer('deleted_at'),
   createdAt: integer('created_at').notNull(),
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { invoiceSchema } from '../documents/invoice';
 import { ENTRY_SOURCES, ENTRY_STATUSES, MAX_NOTE_LENGTH, type TimeEntry } from '../entry';
 import { plannedShiftSchema } from '../schedule/plannedShift';
-import { rateCentsSchema, settingsSchema } from '../settings';
+import { pastRatesSchema, rateCentsSchema, settingsSchema } from '../settings';
 import { MAX_NAME_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M, type Site, SITE_COLORS } from '../site';
 
 export const BACKUP_FORMAT = 'jobsite-timesheet-backup';
@@ -28,6 +28,7 @@ const siteSchema: z.ZodType<Site> = z.object({
   wifiSsids: z.array(z.string()),
   clientName: z.string().nullable(),
   rateCents: rateCentsSchema.nullable(),
+  pastRates: pastRatesSchema,
   deletedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });
@@ -51,7 +52,6 @@ const entrySchema: z.ZodType<TimeEntry> = z.object({
   status: z.enum(ENTRY_STATUSES),
   note: z.string().max(MAX_NOTE_LENGTH).nullable(),
   breaks: z.array(breakSchema),
-  rateCents: rateCentsSchema.nullable(),
   submissionId: z.uuid().nullable(),
   submittedMinutes: z.int().nonnegative().nullable(),
   updatedAt: timestampSchema,

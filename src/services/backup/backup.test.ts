@@ -14,6 +14,7 @@ import { pickBackup, restoreBackup } from './restore';
 
 const text = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 8 });
 const rateCents = fc.option(fc.integer({ min: 1, max: 100_000 }));
+const pastRates = rateCents.map((cents) => [{ rateCents: cents, replacedOn: TEST_DATE }]);
 
 const siteFields = fc.record({
   name: text,
@@ -22,11 +23,11 @@ const siteFields = fc.record({
   clientName: fc.option(text),
   deletedAt: fc.option(fc.nat()),
   rateCents,
+  pastRates,
 });
 
 const entryFields = fc.record({
   note: fc.option(text),
-  rateCents,
   hasBreak: fc.boolean(),
   statusFields: fc.oneof(
     fc.record({ status: fc.constantFrom('confirmed', 'unconfirmed') }),
@@ -67,6 +68,7 @@ const backups = fc
       roundingMinutes: fc.constantFrom(...ROUNDING_INCREMENTS),
       businessName: fc.option(text),
       defaultRateCents: rateCents,
+      pastDefaultRates: pastRates,
     }),
   })
   .map(({ site, entries, invoiceNumbers, settings }) => {

@@ -79,7 +79,7 @@ describe('the timesheet', () => {
     const paragraphs = (await shareTimesheet(app)).readTexts('.note p');
 
     expect(paragraphs).toHaveLength(12);
-    expect(paragraphs.flatMap((text) => text.split(' / '))).toEqual(lines);
+    expect(paragraphs.flatMap((text) => text.split('; '))).toEqual(lines);
   });
 
   it('omits earnings and notes when they are excluded', async () => {
@@ -93,7 +93,8 @@ describe('the timesheet', () => {
 
   it('states the minutes that its earnings exclude', async () => {
     const { app } = await createDocumentApp({ defaultRateCents: null });
-    app.addEntries(buildEntry('7:00', '8:00', { rateCents: 3000 }), buildEntry('8:00', '10:00'));
+    const siteId = app.addSite({ rateCents: 3000 }).id;
+    app.addEntries(buildEntry('7:00', '8:00', { siteId }), buildEntry('8:00', '10:00'));
 
     expect((await shareTimesheet(app)).html).toContain('Earnings leave out 2:00 without a rate.');
   });

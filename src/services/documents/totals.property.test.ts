@@ -32,7 +32,6 @@ const shiftArbitrary = fc.record({
   breakPercent: fc.integer({ min: 0, max: 20 }),
   isBreakUnpaid: fc.boolean(),
   hasSiteRate: fc.boolean(),
-  rateCents: fc.option(fc.integer({ min: 725, max: 25_000 }), { freq: 2 }),
 });
 
 const scenarioArbitrary = fc.record({
@@ -58,7 +57,11 @@ type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Val
 
 async function createScenarioApp({ settings, siteRateCents, shifts }: Scenario) {
   const { app, siteId } = await createDocumentApp(settings);
-  const ratedSite = app.addSite({ clientName: CLIENT_NAME, rateCents: siteRateCents });
+  const ratedSite = app.addSite({
+    clientName: CLIENT_NAME,
+    rateCents: siteRateCents,
+    pastRates: [{ rateCents: 3225, replacedOn: '2027-01-12' }],
+  });
   const entries = shifts.map((shift) => {
     const startText = `${addDays(RANGE.start, shift.dayOffset)} ${shift.startHour}:00`;
     const entry = buildEntry(startText, startText);
@@ -68,7 +71,6 @@ async function createScenarioApp({ settings, siteRateCents, shifts }: Scenario) 
       ...entry,
       end: start + shift.minutes * MINUTE_MS,
       siteId: shift.hasSiteRate ? ratedSite.id : siteId,
-      rateCents: shift.rateCents,
       breaks: breakMs > 0 ? [{ id, start, end: start + breakMs, unpaid: shift.isBreakUnpaid }] : [],
     };
   });

@@ -71,7 +71,7 @@ describe('saveEntry', () => {
   });
 
   it('changes only the edited field after the phone changes time zone', () => {
-    const entry = storeEntry(buildEntry('22:30', '23:30', { source: 'geofence', rateCents: 3000 }));
+    const entry = storeEntry(buildEntry('22:30', '23:30', { source: 'geofence' }));
     app.device.clock.setTimeZone('America/New_York');
 
     editEntry(entry, { end: parseZonedTime('23:45') });
@@ -112,26 +112,6 @@ describe('saveEntry', () => {
       { id: entry.id, breaks: entry.breaks, note: 'Framing' },
     ]);
   });
-
-  it.each([
-    [null, null, 3000],
-    [4000, null, null],
-    [null, 5000, null],
-  ])(
-    'moving from a site with rate %s to one with rate %s leaves rateCents %s',
-    (oldRate, newRate, expected) => {
-      const entry = storeEntry(
-        buildEntry('8:00', '12:00', {
-          siteId: app.addSite({ rateCents: oldRate }).id,
-          rateCents: 3000,
-        }),
-      );
-
-      expect(editEntry(entry, { siteId: app.addSite({ rateCents: newRate }).id }).rateCents).toBe(
-        expected,
-      );
-    },
-  );
 
   it('requires Pro for a new break', async () => {
     const entry = storeEntry(buildEntry('8:00', '16:00'));

@@ -1,6 +1,4 @@
-import type { Database } from '@/db/database';
 import { findEntry } from '@/db/entries';
-import { findSite } from '@/db/sites';
 import { isFinished, type TimeEntry } from '@/domain/entry';
 import {
   applyEntryDraft,
@@ -29,18 +27,6 @@ function hasNewBreak({ baseDraft, draft }: SaveEntryInput): boolean {
   return draft.breaks.some((item) => !baseDraft.breaks.some(({ id }) => id === item.id));
 }
 
-/** An entry's stored rate belongs to its site, unless both sites use the default rate. */
-function getRetainedRate(
-  db: Database,
-  storedEntry: TimeEntry,
-  siteId: string | null,
-): number | null {
-  const isRetained =
-    siteId === storedEntry.siteId ||
-    [siteId, storedEntry.siteId].every((id) => (findSite(db, id)?.rateCents ?? null) === null);
-  return isRetained ? storedEntry.rateCents : null;
-}
-
 /**
  * Stores a draft as the entry `id`, creating the entry if it does not exist. Changes made elsewhere
  * since `baseDraft`, such as a clock-out from a notification, are kept.
@@ -59,7 +45,6 @@ export function saveEntry(context: AppContext, input: SaveEntryInput): TimeEntry
     return writeEntry(context, {
       ...entry,
       status: isFinished(entry) ? input.status : 'running',
-      rateCents: storedEntry && getRetainedRate(db, storedEntry, draft.siteId),
     });
   });
 }

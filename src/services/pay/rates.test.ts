@@ -31,11 +31,18 @@ describe('changeDefaultRate', () => {
     expect(listAppliedRates(app)).toEqual([3000, 3500]);
   });
 
-  it('keeps the previous rate on a locked entry without a site', async () => {
+  it('applies the previous rate to an earlier entry that is added after the change', async () => {
     const { app } = await createRatedApp(3000);
-    app.addEntries(buildEntry('2027-01-02 7:00', '8:00', { status: 'approved' }));
     await changeDefaultRate(app.context, { rateCents: 3500, scope: 'fromToday' });
+    app.addEntries(buildEntry('2027-01-02 7:00', '8:00'));
     expect(listAppliedRates(app)).toEqual([3000, 3000, 3500]);
+  });
+
+  it('keeps the original rate on earlier entries after two changes on one date', async () => {
+    const { app } = await createRatedApp(3000);
+    await changeDefaultRate(app.context, { rateCents: 35000, scope: 'fromToday' });
+    await changeDefaultRate(app.context, { rateCents: 3500, scope: 'fromToday' });
+    expect(listAppliedRates(app)).toEqual([3000, 3500]);
   });
 
   it('keeps each earlier rate across successive changes', async () => {
@@ -46,7 +53,7 @@ describe('changeDefaultRate', () => {
     expect(listAppliedRates(app)).toEqual([3000, 3500]);
   });
 
-  it('replaces stored rates with scope allEntries', async () => {
+  it('replaces past rates with scope allEntries', async () => {
     const { app } = await createRatedApp(3000);
     await changeDefaultRate(app.context, { rateCents: 3500, scope: 'fromToday' });
     await changeDefaultRate(app.context, { rateCents: 4000, scope: 'allEntries' });
@@ -99,10 +106,12 @@ describe('changeSiteRate', () => {
     expect(listAppliedRates(app)).toEqual([5000, 5000]);
   });
 
-  it("does not store a rate on another site's entries", async () => {
+  it("applies a site's previous rate to an earlier entry that moves to the site", async () => {
     const { app } = await createRatedApp(3000);
-    changeSiteRate(app.context, { siteId: app.addSite().id, rateCents: 5000, scope: 'fromToday' });
-    expect(app.listEntries().map((entry) => entry.rateCents)).toEqual([null, null]);
+    const { id: siteId } = app.addSite({ rateCents: 5000 });
+    changeSiteRate(app.context, { siteId, rateCents: 5500, scope: 'fromToday' });
+    app.addEntries(...app.listEntries().map((entry) => ({ ...entry, siteId })));
+    expect(listAppliedRates(app)).toEqual([5000, 5500]);
   });
 
   it('requires Pro', async () => {
@@ -126,7 +135,6 @@ describe('writeSiteRate', () => {
     ).toThrow(StorageWriteError);
 
     expect(listAppliedRates(app)).toEqual([3000, 3000]);
-    expect(app.listEntries().map((entry) => entry.rateCents)).toEqual([null, null]);
   });
 });
 
@@ -142,7 +150,7 @@ describe('changeCurrency', () => {
     ['EUR', [400, 4000, 3250]],
     ['JPY', [4, 40, 33]],
     ['KWD', [4000, 40000, 32500]],
-  ])('keeps the face value of entry, site and default rates in %s', async (currency, expected) => {
+  ])('keeps the face value of past, site and default rates in %s', async (currency, expected) => {
     const app = await createAppWithThreeRates();
     await changeCurrency(app.context, currency);
     expect(listAppliedRates(app)).toEqual(expected);

@@ -1,7 +1,11 @@
-import type { Database } from '@/db/database';
-import { clearEntryRates, storeEntryRates, transformStoredRates } from '@/db/rates';
-import { findSite, upsertSite } from '@/db/sites';
-import { type RateChange, rescaleRate } from '@/domain/rates';
+import { findSite, listAllSites, upsertSite } from '@/db/sites';
+import {
+  applyRateChange,
+  getDefaultRateHistory,
+  type RateChange,
+  type RateHistory,
+  rescaleRateHistory,
+} from '@/domain/rates';
 import { rateCentsSchema, type Settings } from '@/domain/settings';
 
 import { assertPro } from '../billing/entitlement';
@@ -21,21 +25,14 @@ export function getSiteRate(context: AppContext, siteId: string | null): number 
  * @throws ProRequiredError
  */
 export function writeSiteRate(context: AppContext, siteId: string, change: RateChange): void {
-  const { db } = context;
+  const { db, clock, settings } = context;
   const site = findSite(db, siteId);
   if (!site) throw new RangeError(`No site has siteId ${siteId}`);
   const rateCents = rateCentsSchema.nullable().parse(change.rateCents);
   if (rateCents === site.rateCents && change.scope === 'fromToday') return;
   assertPro(context);
-
-  // Until a site has its own rate, its entries are paid at the default rate.
-  const previousRateCents = site.rateCents ?? context.settings.get().defaultRateCents;
-  if (change.scope === 'allEntries') {
-    clearEntryRates(db, { siteId });
-  } else if (previousRateCents !== null) {
-    storeEntryRates(db, { siteId }, getToday(context.clock), previousRateCents);
-  }
-  upsertSite(db, { ...site, rateCents });
+  const history = applyRateChange(site, change, getToday(clock), settings.get().defaultRateCents);
+  upsertSite(db, { ...site, ...history });
 }
 
 export function changeSiteRate(
@@ -45,36 +42,16 @@ export function changeSiteRate(
   commitChange(context, () => writeSiteRate(context, siteId, change));
 }
 
-/** Settings are outside the database, so a failed `write` is compensated by restoring them. */
-async function updateSettingsThenCommit(
-  context: AppContext,
-  changes: Partial<Settings>,
-  write: (db: Database) => void,
-): Promise<void> {
-  const previousSettings = context.settings.get();
-  await updateSettings(context, changes);
-  try {
-    commitChange(context, write);
-  } catch (error) {
-    await updateSettings(context, previousSettings);
-    throw error;
-  }
+function toRateSettings({ rateCents, pastRates }: RateHistory): Partial<Settings> {
+  return { defaultRateCents: rateCents, pastDefaultRates: pastRates };
 }
 
 /** @throws ProRequiredError or StorageWriteError */
 export async function changeDefaultRate(context: AppContext, change: RateChange): Promise<void> {
   assertPro(context);
-  const changes = { defaultRateCents: change.rateCents };
-  if (change.scope === 'allEntries') {
-    return updateSettingsThenCommit(context, changes, (db) => clearEntryRates(db, 'default'));
-  }
-  // Storing the previous rate changes no earnings, so it is safe if the second write fails.
-  const previousRateCents = context.settings.get().defaultRateCents;
-  if (previousRateCents !== null && previousRateCents !== change.rateCents) {
-    const today = getToday(context.clock);
-    commitChange(context, (db) => storeEntryRates(db, 'default', today, previousRateCents));
-  }
-  return updateSettings(context, changes);
+  const previousHistory = getDefaultRateHistory(context.settings.get());
+  const history = applyRateChange(previousHistory, change, getToday(context.clock));
+  await updateSettings(context, toRateSettings(history));
 }
 
 /**
@@ -84,11 +61,18 @@ export async function changeDefaultRate(context: AppContext, change: RateChange)
  */
 export async function changeCurrency(context: AppContext, currency: string): Promise<void> {
   assertPro(context);
-  const { currency: previousCurrency, defaultRateCents } = context.settings.get();
-  const rescale = (rateCents: number): number => rescaleRate(rateCents, previousCurrency, currency);
-  await updateSettingsThenCommit(
-    context,
-    { currency, defaultRateCents: defaultRateCents === null ? null : rescale(defaultRateCents) },
-    (db) => transformStoredRates(db, rescale),
-  );
+  const previousSettings = context.settings.get();
+  const rescaleRates = (history: RateHistory): RateHistory =>
+    rescaleRateHistory(history, previousSettings.currency, currency);
+  const defaultRates = rescaleRates(getDefaultRateHistory(previousSettings));
+  await updateSettings(context, { currency, ...toRateSettings(defaultRates) });
+  try {
+    commitChange(context, (db) => {
+      for (const site of listAllSites(db)) upsertSite(db, { ...site, ...rescaleRates(site) });
+    });
+  } catch (error) {
+    // Settings are outside the database, so the transaction does not roll them back.
+    await updateSettings(context, previousSettings);
+    throw error;
+  }
 }

@@ -103,11 +103,10 @@ export function correctStart(context: AppContext, { start }: { start: Timestamp 
 export function changeShiftSite(context: AppContext, { siteId }: SiteChoice): SavedOutcome {
   const { t } = getLocalization(context);
   const entry = getRunningEntry(context);
-  const rateCents = siteId === entry.siteId ? entry.rateCents : null;
   return commitShiftChange(
     context,
     {
-      entries: [{ ...entry, siteId, rateCents }],
+      entries: [{ ...entry, siteId }],
       handledEventIds: listVisitEventIds(context, entry),
     },
     t('shifts.saved.siteChanged', { site: getSiteName(findSite(context.db, siteId), t) }),

@@ -33,14 +33,11 @@ export function planSwitch(
   const isEmpty = endedEntry.end === endedEntry.start;
   const nextEntry = planNewEntry(context, next, {
     note: isEmpty ? runningEntry.note : null,
-    rateCents: next.siteId === runningEntry.siteId ? runningEntry.rateCents : null,
     breaks: listBreaksFrom(runningEntry, next.start).map((item) => ({
       ...item,
       id: context.createId(),
     })),
   });
-  // A stored rate applies to the dates before a rate change, which a later date may not be.
-  if (nextEntry.date !== runningEntry.date) nextEntry.rateCents = null;
   return isEmpty
     ? { removedEntries: [runningEntry], entries: [nextEntry] }
     : { entries: [endedEntry, nextEntry] };

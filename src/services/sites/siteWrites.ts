@@ -77,6 +77,7 @@ function writeSite(context: AppContext, { siteId, rateChange, ...fields }: SaveS
     id: storedSite?.id ?? context.createId(),
     clientName: fields.clientName && unifyClientName(context, siteId, fields.clientName),
     rateCents: storedSite?.rateCents ?? null,
+    pastRates: storedSite?.pastRates ?? [],
     createdAt: storedSite?.createdAt ?? context.clock.now(),
     deletedAt: null,
   };

@@ -40,12 +40,12 @@ export function getContentSize({ width, height, margin }: PageLayout): {
 export function splitLines(text: string | null): string[] {
   const lines = (text ?? '').split(/[\r\n]+/).filter((line) => line.trim() !== '');
   if (lines.length <= MAX_LINE_COUNT) return lines;
-  return [...lines.slice(0, MAX_LINE_COUNT - 1), lines.slice(MAX_LINE_COUNT - 1).join(' / ')];
+  return [...lines.slice(0, MAX_LINE_COUNT - 1), lines.slice(MAX_LINE_COUNT - 1).join('; ')];
 }
 
 /** Overestimates typical text in Helvetica, Roboto and Arial, in em. */
 function estimateCharacterWidth(character: string): number {
-  if (/[ .,:/ijlt]/.test(character)) return 0.33;
+  if (/[ .,:;ijlt]/.test(character)) return 0.33;
   if (/[a-ln-vx-z\d$–à-ÿ]/.test(character)) return 0.58;
   if (/[A-LN-VX-Z]/.test(character)) return 0.75;
   // Emoji take two UTF-16 code units, and are wider than any letter.

@@ -46,7 +46,6 @@ CREATE TABLE `entries` (
 	`source` text NOT NULL,
 	`status` text NOT NULL,
 	`note` text,
-	`rate_cents` integer,
 	`submission_id` text,
 	`submitted_minutes` integer,
 	`updated_at` integer NOT NULL,
@@ -99,6 +98,7 @@ CREATE TABLE `sites` (
 	`wifi_ssids` text NOT NULL,
 	`client_name` text,
 	`rate_cents` integer,
+	`past_rates` text NOT NULL,
 	`deleted_at` integer,
 	`created_at` integer NOT NULL
 );
