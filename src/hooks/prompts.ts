@@ -6,7 +6,7 @@ import { derivePrompts } from '@/domain/detection/derivePrompts';
 import type { RecentEvent } from '@/domain/detection/detectionEvent';
 import type { Prompt, UnrecordedVisit } from '@/domain/detection/prompt';
 import type { ConfirmOutcome, Notice, OutdatedOutcome, SavedOutcome } from '@/domain/shiftOutcome';
-import { listInsideSiteIds, listRecentEvents } from '@/services/detection/presence';
+import { listRecentEvents } from '@/services/detection/presence';
 import { confirmPrompt, dismissPrompt } from '@/services/detection/promptActions';
 import { loadDetectionInput } from '@/services/detection/prompts';
 import {
@@ -54,10 +54,6 @@ export function useAddUnrecordedVisit(options?: MutationOptions): ConfirmMutatio
 
 export function useDismissUnrecordedVisit(): DismissMutation {
   return useServiceMutation(dismissUnrecordedVisit);
-}
-
-export function useInsideSiteIds(): string[] {
-  return useLocalQuery(['insideSiteIds'], listInsideSiteIds);
 }
 
 export function useRecentEvents(): RecentEvent[] {

@@ -1,5 +1,6 @@
 import type { DetectionEvent } from './detectionEvent';
 import { parsePromptEventId, type Prompt, type PromptTimes } from './prompt';
+import { isSameWorkday } from './runningShift';
 import type { Timeline } from './timeline';
 import { listEnterIds, type Visit } from './visits';
 
@@ -40,6 +41,17 @@ export function listAnsweredEventIds(prompt: Prompt, timeline: Timeline): string
   if (!visit) return [];
   if (prompt.kind === 'departure') return visit.exit ? [visit.exit.id] : [];
   return listEnterIds(visit);
+}
+
+/**
+ * Returns the visit whose departure the user rejects by dismissing `prompt`. Keeping the shift on
+ * a return to the same site does so too: otherwise the earlier exit would still end the shift, and
+ * the time after the return would be lost.
+ */
+export function findRejectedDeparture(prompt: Prompt, { shift }: Timeline): Visit | null {
+  if (shift?.departedVisit?.site.id !== prompt.site.id) return null;
+  const isReturn = prompt.kind === 'switch' && isSameWorkday(shift.entry, prompt.times.start);
+  return prompt.kind === 'departure' || isReturn ? shift.departedVisit : null;
 }
 
 export function createInferredExit(visit: Visit, id: string): DetectionEvent {

@@ -23,7 +23,7 @@ export const LONG_SHIFT_MS = 12 * HOUR_MS;
 /** The length that a time picker suggests when no usable exit was recorded. */
 export const DEFAULT_SHIFT_MS = 8 * HOUR_MS;
 
-/** An event this close to the app's opening was replayed: the change itself happened earlier. */
+/** An event this soon after the app opens or regains permission replays an earlier change. */
 export const REPLAY_WINDOW_MS = 10 * SECOND_MS;
 
 /** How long after the next site's enter event the previous site's exit event may still arrive. */

@@ -84,7 +84,8 @@ function listSwitchPrompts(shift: RunningShift, timeline: Timeline): SwitchPromp
 
 function listAbsencePrompts({ entry, visits }: RunningShift): AbsencePrompt[] {
   const breaks = entry.breaks.map(({ start, end }) => ({ start, end: end ?? Infinity }));
-  return visits.flatMap(({ site, absences }) =>
+  const siteVisits = visits.filter(({ site }) => site.id === entry.siteId);
+  return siteVisits.flatMap(({ site, absences }) =>
     absences
       .filter((absence) => !absence.exit.handled && getDurationMs(absence) >= MIN_VISIT_MS)
       .filter(({ start }) => start > entry.start && start - entry.start <= MAX_ENTRY_MS)

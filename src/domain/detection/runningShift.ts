@@ -1,10 +1,10 @@
 import type { Timestamp } from '../dates';
 import type { TimeEntry } from '../entry';
 import { MAX_ENTRY_MS } from '../entryValidation';
-import { LONG_SHIFT_MS, MAX_ABSENCE_MS } from './constants';
+import { LONG_SHIFT_MS, MAX_ABSENCE_MS, MIN_VISIT_MS } from './constants';
 import { type EndTime, getStoredDurationMs, resolveEndTime } from './endTime';
-import { isOpen } from './interval';
-import { isDismissed, type Visit } from './visits';
+import { getDurationMs, getOverlapMs, isOpen } from './interval';
+import { isDismissed, isEndedByExpiry, type Visit } from './visits';
 
 /** The running entry, matched with the phone's visits. */
 export interface RunningShift {
@@ -17,37 +17,69 @@ export interface RunningShift {
   coverageEnd: Timestamp;
 }
 
-/** Clocking in during the minute of an exit answers that departure as "Still working" does. */
-function isDepartureDismissed(entry: TimeEntry, visit: Visit): boolean {
-  return visit.exit?.handled === true || getStoredDurationMs(entry.start, visit.end) <= 0;
+export function isSameWorkday(entry: TimeEntry, at: Timestamp): boolean {
+  return at - entry.start < LONG_SHIFT_MS;
 }
 
-function isNewWorkday(entry: TimeEntry, visit: Visit): boolean {
-  return visit.start - entry.start >= LONG_SHIFT_MS && !isDismissed(visit);
+/** Whether the end of `visit` is a departure that the user has yet to answer. */
+function hasPendingDeparture(entry: TimeEntry, visit: Visit): boolean {
+  if (isOpen(visit) || visit.exit?.handled) return false;
+  // After a night inside the region, presence expires while the shift is still being worked.
+  if (isEndedByExpiry(visit) && isSameWorkday(entry, visit.end)) return false;
+  // Clocking in during the minute of an exit answers that departure as "Still working" does.
+  return getStoredDurationMs(entry.start, visit.end) > 0;
 }
 
-/** An entry covers its first visit, and one more each time that the user dismisses a departure. */
-function listCoveredVisits(entry: TimeEntry, visits: Visit[]): Visit[] {
+/** An entry covers the first of `visits`, and one more each time that a departure is dismissed. */
+function takeUntilDeparture(entry: TimeEntry, visits: Visit[]): Visit[] {
   const coveredVisits: Visit[] = [];
   for (const visit of visits) {
-    if (visit.site.id !== entry.siteId || visit.end <= entry.start) continue;
-    if (isNewWorkday(entry, visit)) break;
+    if (!isSameWorkday(entry, visit.start) && !isDismissed(visit)) break;
     coveredVisits.push(visit);
-    if (!isDepartureDismissed(entry, visit)) break;
+    if (hasPendingDeparture(entry, visit)) break;
   }
   return coveredVisits;
+}
+
+/** Whether `visit` takes up too much of `entry` before `end` to be a stop on the way elsewhere. */
+function isLongStop(entry: TimeEntry, visit: Visit, end: Timestamp): boolean {
+  return getOverlapMs(visit, { start: entry.start, end }) >= MAX_ABSENCE_MS;
+}
+
+/**
+ * Lists the visits to the site of `entry`. Without any, a long visit to which the user declined to
+ * switch is where the work is done, so leaving it is the departure.
+ */
+function listCoveredVisits(entry: TimeEntry, visits: Visit[]): Visit[] {
+  const siteVisits = visits.filter(
+    ({ site, end }) => site.id === entry.siteId && end > entry.start,
+  );
+  const shiftVisits =
+    siteVisits.length > 0
+      ? siteVisits
+      : visits.filter((visit) => isDismissed(visit) && isLongStop(entry, visit, Infinity));
+  const arrivalTime = shiftVisits[0]?.start ?? entry.start;
+  const hasWorkedElsewhere = visits.some(
+    (visit) => !isDismissed(visit) && isLongStop(entry, visit, arrivalTime),
+  );
+  return hasWorkedElsewhere ? [] : takeUntilDeparture(entry, shiftVisits);
+}
+
+function findNextArrival(entry: TimeEntry, visits: Visit[]): Visit | undefined {
+  return visits.find(
+    (visit) =>
+      visit.start > entry.start && getDurationMs(visit) >= MIN_VISIT_MS && !isDismissed(visit),
+  );
 }
 
 export function matchRunningShift(entry: TimeEntry, visits: Visit[]): RunningShift {
   const coveredVisits = listCoveredVisits(entry, visits);
   const lastVisit = coveredVisits.at(-1);
-  const hasDeparted = lastVisit && !isOpen(lastVisit) && !isDepartureDismissed(entry, lastVisit);
   return {
     entry,
     visits: coveredVisits,
-    departedVisit: hasDeparted ? lastVisit : null,
-    coverageEnd:
-      lastVisit?.end ?? visits.find((visit) => isNewWorkday(entry, visit))?.start ?? Infinity,
+    departedVisit: lastVisit && hasPendingDeparture(entry, lastVisit) ? lastVisit : null,
+    coverageEnd: lastVisit?.end ?? findNextArrival(entry, visits)?.start ?? Infinity,
   };
 }
 
@@ -56,16 +88,24 @@ export function suggestShiftEnd(shift: RunningShift, latestEnd: Timestamp): Time
   return resolveEndTime(shift.entry.start, shift.visits.at(-1), latestEnd).at;
 }
 
+/** Whether `shift`, which has no departure, can be assumed to have lasted until `end`. */
+function isWorkedUntil({ entry, visits, coverageEnd }: RunningShift, end: Timestamp): boolean {
+  if (visits.length > 0) {
+    return (
+      end - coverageEnd < MAX_ABSENCE_MS && getStoredDurationMs(entry.start, end) <= MAX_ENTRY_MS
+    );
+  }
+  // A site at which the phone was never detected may have been left at any time.
+  return entry.siteId === null ? isSameWorkday(entry, end) : end - entry.start < MAX_ABSENCE_MS;
+}
+
 /** Returns when `shift` ends if the next entry starts at `nextStart`. */
 export function resolveShiftEnd(shift: RunningShift, nextStart: Timestamp): EndTime {
   const { entry, visits, departedVisit, coverageEnd } = shift;
   if (departedVisit) return resolveEndTime(entry.start, departedVisit, departedVisit.end);
 
-  const isStillWorking =
-    visits.length > 0 &&
-    nextStart - coverageEnd < MAX_ABSENCE_MS &&
-    getStoredDurationMs(entry.start, nextStart) <= MAX_ENTRY_MS;
-  return isStillWorking
-    ? { at: nextStart, isKnown: true }
-    : { at: suggestShiftEnd(shift, nextStart), isKnown: false };
+  const latestEnd = visits.length > 0 ? nextStart : Math.min(nextStart, coverageEnd);
+  return isWorkedUntil(shift, latestEnd)
+    ? { at: latestEnd, isKnown: true }
+    : { at: suggestShiftEnd(shift, latestEnd), isKnown: false };
 }

@@ -28,9 +28,9 @@ export interface Timeline {
 }
 
 export function buildTimeline({ events, entries, sites, now }: DetectionInput): Timeline {
-  const stays = mergeJitterGaps(pairEvents(events, sites, now));
+  const pairedVisits = mergeJitterGaps(pairEvents(events, sites, now));
   const visits = mergeAbsences(
-    stays.filter((stay) => !isJitter(stay)),
+    pairedVisits.filter((visit) => !isJitter(visit)),
     entries,
   );
   const runningEntry = entries.find((entry) => !isFinished(entry));
@@ -38,7 +38,9 @@ export function buildTimeline({ events, entries, sites, now }: DetectionInput): 
   const runningEnd = shift?.coverageEnd ?? Infinity;
   return {
     visits,
-    provisionalVisits: stays.filter((stay) => isJitter(stay) && now - stay.end < JITTER_MS),
+    provisionalVisits: pairedVisits.filter(
+      (visit) => isJitter(visit) && now - visit.end < JITTER_MS,
+    ),
     recordedIntervals: entries.map((entry) => toRecordedInterval(entry, runningEnd)),
     shift,
     now,

@@ -119,6 +119,11 @@ export function mergeJitterGaps(visits: Visit[]): Visit[] {
   return mergeVisits(visits, (earlier, later) => isJitter(getGap(earlier, later)));
 }
 
+/** Whether `visit` ended only because its presence expired. */
+export function isEndedByExpiry(visit: Visit): boolean {
+  return visit.exit === null && getDurationMs(visit) === PRESENCE_TTL_MS;
+}
+
 /** Whether the site's region changed during `visit` and the phone was outside the new one. */
 export function isInvalidated(visit: Visit): boolean {
   return visit.exit?.signal === 'reset';

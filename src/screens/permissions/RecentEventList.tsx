@@ -8,8 +8,6 @@ import { useClock } from '@/hooks/time';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { getSiteName } from '@/locales/siteName';
 
-const MAX_ROW_COUNT = 10;
-
 const EVENT_STYLES = {
   enter: { icon: 'location', tone: 'success' },
   exit: { icon: 'walk', tone: 'danger' },
@@ -19,7 +17,7 @@ const EVENT_STYLES = {
 export function RecentEventList(): ReactElement {
   const { t, formatDate, formatTime } = useLocalization();
   const clock = useClock();
-  const events = useRecentEvents().slice(0, MAX_ROW_COUNT);
+  const events = useRecentEvents();
 
   return (
     <ListGroup

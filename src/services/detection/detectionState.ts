@@ -5,8 +5,8 @@ import { createEmitter, type Emitter } from '@/utils/emitter';
 /** In-memory state of one process. Whatever must survive a restart is in the database. */
 export interface DetectionState {
   deviceSync: {
-    /** When the user last brought the app to the foreground. */
-    openedAt: Timestamp | null;
+    /** When the app last came to the foreground or regained permission to monitor regions. */
+    resumedAt: Timestamp | null;
     /** Set when the system may have dropped the regions, until they are registered again. */
     isRegistrationDue: boolean;
     /** Set when the phone has left the refresh region, until the regions are selected again. */
@@ -28,7 +28,7 @@ export interface DetectionState {
 export function createDetectionState(): DetectionState {
   return {
     deviceSync: {
-      openedAt: null,
+      resumedAt: null,
       isRegistrationDue: false,
       isPositionStale: false,
       sitesChecksum: null,

@@ -57,6 +57,18 @@ describe('change discovered on opening the app', () => {
   });
 });
 
+it('asks for the time of a departure that is discovered when permission returns', async () => {
+  await app.clockInOnArrival(SITE_A, '7:02');
+  app.device.permissions.update({ backgroundLocation: 'requestable' });
+  app.device.geofencing.moveTo({ lat: 45, lng: -122 });
+  await app.openApp('18:00');
+
+  app.device.permissions.update({ backgroundLocation: 'granted' });
+  await app.runAt('18:01', () => app.context.changes.emit());
+
+  expect(app.formatPrompts()).toEqual(['departure A shiftEnd=18:01?']);
+});
+
 describe('lost exit', () => {
   it('does not hide the next arrival, even after a replayed enter', async () => {
     await app.enterSite(SITE_A, '7:02');

@@ -18,17 +18,17 @@ import type { Site } from '@/domain/site';
 import { commitChange } from '../commitChange';
 import type { AppContext } from '../context';
 
-const RECENT_EVENT_COUNT = 20;
+const RECENT_EVENT_COUNT = 10;
 
 export interface ReadingTime {
   at: Timestamp;
   isTimeKnown: boolean;
 }
 
-/** Opening the app replays every region, which reveals changes that happened at an unknown time. */
+/** Resuming replays every region, which reveals changes that happened at an unknown time. */
 export function getReadingTime({ deviceSync }: AppContext, receivedAt: Timestamp): ReadingTime {
-  const { openedAt } = deviceSync;
-  const isReplay = openedAt !== null && Math.abs(receivedAt - openedAt) <= REPLAY_WINDOW_MS;
+  const { resumedAt } = deviceSync;
+  const isReplay = resumedAt !== null && Math.abs(receivedAt - resumedAt) <= REPLAY_WINDOW_MS;
   return { at: receivedAt, isTimeKnown: !isReplay };
 }
 

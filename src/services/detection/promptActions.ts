@@ -3,10 +3,12 @@ import {
   applyChosenTimes,
   type Confirmation,
   createInferredExit,
+  findRejectedDeparture,
   listAnsweredEventIds,
   type PromptSelection,
 } from '@/domain/detection/answers';
 import { derivePrompts } from '@/domain/detection/derivePrompts';
+import type { DetectionEvent } from '@/domain/detection/detectionEvent';
 import { findOutdatedReason } from '@/domain/detection/outdatedReason';
 import {
   type OutdatedReason,
@@ -77,16 +79,15 @@ export function commitDismissal(
   context: AppContext,
   { prompt, timeline }: CurrentPrompt,
 ): SavedOutcome {
-  const visit = timeline.shift?.departedVisit;
-  // A dismissed departure is stored on its exit event, so a lost one needs a substitute.
-  const events =
-    prompt.kind === 'departure' && visit?.exit === null
-      ? [createInferredExit(visit, context.createId())]
-      : [];
-  const handledEventIds = [
-    ...listAnsweredEventIds(prompt, timeline),
-    ...events.map((event) => event.id),
-  ];
+  const handledEventIds = listAnsweredEventIds(prompt, timeline);
+  const events: DetectionEvent[] = [];
+  const departedVisit = findRejectedDeparture(prompt, timeline);
+  if (departedVisit) {
+    // A dismissed departure is stored on its exit event, so a lost one needs a substitute.
+    const exit = departedVisit.exit ?? createInferredExit(departedVisit, context.createId());
+    if (!departedVisit.exit) events.push(exit);
+    handledEventIds.push(exit.id);
+  }
   const message = getLocalization(context).t('shifts.saved.dismissed');
   return commitShiftChange(context, { events, handledEventIds }, message);
 }

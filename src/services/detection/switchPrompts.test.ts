@@ -61,6 +61,36 @@ describe('switch prompt', () => {
     expect(app.formatPrompts()).toEqual(['departure A shiftEnd=15:30']);
   });
 
+  describe('on a return to the same site', () => {
+    it('continues the shift until the next exit when it is dismissed', async () => {
+      await app.exitSite(SITE_A, '10:00');
+      await app.enterSite(SITE_A, '12:30');
+      await app.dismissPrompt('switch', '12:35');
+      expect(app.formatPrompts()).toEqual([]);
+
+      await app.exitSite(SITE_A, '16:00');
+      expect(app.formatPrompts()).toEqual(['departure A shiftEnd=16:00']);
+    });
+
+    it('continues the shift when it is dismissed after a lost exit', async () => {
+      await app.enterSite(SITE_B, '10:00');
+      await app.exitSite(SITE_B, '10:01');
+      await app.enterSite(SITE_A, '12:30');
+      await app.dismissPrompt('switch', '12:35');
+      await app.exitSite(SITE_A, '16:00');
+
+      expect(app.formatPrompts()).toEqual(['departure A shiftEnd=16:00']);
+    });
+
+    it("leaves the previous day's departure when it is dismissed", async () => {
+      await app.exitSite(SITE_A, '15:30');
+      await app.enterSite(SITE_A, '2027-01-05 7:00');
+      await app.dismissPrompt('switch', '2027-01-05 7:05');
+
+      expect(app.formatPrompts()).toEqual(['departure A shiftEnd=15:30']);
+    });
+  });
+
   describe('after the second visit has ended unanswered', () => {
     beforeEach(async () => {
       await app.exitSite(SITE_A, '11:00');
@@ -114,18 +144,6 @@ describe('switch prompt', () => {
     await app.enterSite(SITE_B, '11:20');
 
     expect(app.formatPrompts()).toEqual(['switch B shiftEnd=11:20 start=11:20']);
-  });
-});
-
-describe('shift without a site', () => {
-  it('raises no prompt on an arrival until it is 12 hours old', async () => {
-    await app.runAt('6:30', () => startShift(app.context, { siteId: null }));
-    await app.enterSite(SITE_A, '7:00');
-    await app.exitSite(SITE_A, '15:00');
-    expect(app.formatPrompts()).toEqual([]);
-
-    await app.enterSite(SITE_A, '2027-01-05 7:00');
-    expect(app.formatPrompts()).toEqual(['switch A shiftEnd=14:30? start=2027-01-05 7:00']);
   });
 });
 

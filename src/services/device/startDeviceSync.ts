@@ -4,7 +4,7 @@ import { syncDeviceState } from './syncDeviceState';
 import { checkWifi } from '../detection/wifi';
 
 function handleForeground(context: AppContext): void {
-  context.deviceSync.openedAt = context.clock.now();
+  context.deviceSync.resumedAt = context.clock.now();
   // Android drops regions without notice, for example when location is switched off.
   context.deviceSync.isRegistrationDue = true;
   void syncDeviceState(context);

@@ -54,7 +54,7 @@ async function selectRegions(context: AppContext, registeredRegions: Region[]): 
 
 /** Registers the regions only when necessary, because each registration replays them all. */
 export async function syncGeofences(context: AppContext): Promise<void> {
-  const { db, geofencing, permissions, deviceSync } = context;
+  const { db, clock, geofencing, permissions, deviceSync } = context;
   const canMonitor = canMonitorRegions(await permissions.getStatus());
   if (!canMonitor) deviceSync.isRegistrationDue = true;
   const mustRegister = canMonitor && deviceSync.isRegistrationDue;
@@ -66,6 +66,7 @@ export async function syncGeofences(context: AppContext): Promise<void> {
   const regions = await selectRegions(context, registeredRegions);
   const hasSetChanged = !isSameRegionSet(regions, registeredRegions);
   if (canMonitor) {
+    if (mustRegister) deviceSync.resumedAt = clock.now();
     if (hasSetChanged || (mustRegister && regions.length > 0)) await geofencing.setRegions(regions);
     if (mustRegister) deviceSync.isRegistrationDue = false;
   } else if (hasSetChanged && registeredRegions.length > 0) {
