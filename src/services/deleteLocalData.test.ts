@@ -4,7 +4,7 @@ import { createTestApp, type TestApp } from '@test/testApp';
 
 import { createBackup } from './backup/backup';
 import { isPro } from './billing/entitlement';
-import { deleteLocalData } from './deleteLocalData';
+import { deleteLocalData, IncompleteDeletionError } from './deleteLocalData';
 
 describe('deleteLocalData', () => {
   let app: TestApp;
@@ -55,4 +55,11 @@ describe('deleteLocalData', () => {
   it('keeps the Pro entitlement', () => {
     expect(isPro(app.context)).toBe(true);
   });
+});
+
+it('reports an incomplete deletion when a later store fails', async () => {
+  const app = await createTestApp();
+  jest.spyOn(app.context.settings, 'update').mockRejectedValue(new Error('disk is full'));
+
+  await expect(deleteLocalData(app.context)).rejects.toThrow(IncompleteDeletionError);
 });

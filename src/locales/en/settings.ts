@@ -17,6 +17,8 @@ export const settings = {
       "Your jobsites, entries, schedule, invoice history and settings will be erased, along with any hours still waiting to be sent. You'll be signed out. This can't be undone, so save a backup first if you might need them.",
     confirm: 'Delete everything',
     done: 'All local data was deleted',
+    incomplete:
+      "Not everything could be deleted. Your phone's storage may be full: free up space and try again.",
   },
   privacy: {
     title: 'Privacy',
@@ -24,7 +26,7 @@ export const settings = {
     intro: 'What the app keeps, where it keeps it, and who can see it.',
     local: {
       title: 'Your records stay on this phone',
-      body: "Jobsites, hours, notes and rates leave it only when you share a backup or an export. On an iPhone, your own iCloud or computer backup includes them. Android's automatic backup does not.",
+      body: "Jobsites, hours, notes and rates leave it only when you share a backup or an export, or submit hours to your employer. On an iPhone, your own iCloud or computer backup includes them. Android's automatic backup does not.",
     },
     location: {
       title: 'No location trail',

@@ -19,6 +19,8 @@ export const settings: Messages['settings'] = {
       'Se borrarán tus obras, registros, agenda, historial de facturas y ajustes, y las horas que aún no se han enviado. Se cerrará tu sesión. No se puede deshacer: guarda antes una copia si podrías necesitarlos.',
     confirm: 'Eliminar todo',
     done: 'Se eliminaron todos los datos locales',
+    incomplete:
+      'No se pudo eliminar todo. Puede que tu teléfono no tenga espacio: libera un poco e inténtalo de nuevo.',
   },
   privacy: {
     title: 'Privacidad',
@@ -26,7 +28,7 @@ export const settings: Messages['settings'] = {
     intro: 'Qué guarda la app, dónde lo guarda y quién puede verlo.',
     local: {
       title: 'Tus datos se quedan en este teléfono',
-      body: 'Las obras, horas, notas y tarifas solo salen de él cuando compartes una copia o una exportación. En un iPhone, tu propio respaldo de iCloud o de la computadora los incluye. El respaldo automático de Android no.',
+      body: 'Las obras, horas, notas y tarifas solo salen de él cuando compartes una copia o una exportación, o envías horas a tu empleador. En un iPhone, tu propio respaldo de iCloud o de la computadora los incluye. El respaldo automático de Android no.',
     },
     location: {
       title: 'Sin historial de ubicaciones',
