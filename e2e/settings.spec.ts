@@ -17,7 +17,7 @@ test('restoring a backup returns the data that was deleted', async ({ app }) => 
 
   await openBackupScreen(app);
   await chooseBackupFile(app, sharedFile.text);
-  await app.pressButton('Replace and restore');
+  await app.pressButton('Restore');
 
   await expect(app.getText('Backup restored')).toBeVisible();
   expect(await app.listEntries()).toEqual(originalEntries);

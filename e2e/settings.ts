@@ -9,7 +9,7 @@ export async function pressSettingsRow(app: PreviewApp, titleKey: MessageKey) {
 
 export async function openBackupScreen(app: PreviewApp) {
   await pressSettingsRow(app, 'backup.title');
-  await app.getButton(app.t('backup.share')).waitFor();
+  await app.getButton(app.t('backup.restore')).waitFor();
 }
 
 export async function chooseBackupFile(app: PreviewApp, text: string) {

@@ -33,12 +33,16 @@ export const settingsScenes: Scenes = {
     await app.open({ hasSampleData: true });
     await openBackupScreen(app);
   },
+  'backup-empty': async (app) => {
+    await app.open();
+    await openBackupScreen(app);
+  },
   'backup-confirm-restore': async (app) => {
     await app.open({ hasSampleData: true });
     await openBackupScreen(app);
     const backup = buildBackup({ sites: [buildSite()], entries: [buildEntry('7:00', '15:00')] });
     await chooseBackupFile(app, JSON.stringify(backup));
-    await app.getButton(app.t('backup.confirm')).waitFor();
+    await app.getButton(app.t('backup.confirmReplace')).waitFor();
   },
   'backup-file-refused': async (app) => {
     await app.open();

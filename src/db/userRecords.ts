@@ -1,7 +1,8 @@
 import { count, isNull, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { RecordCounts, UserRecords } from '@/domain/backup/backupSchema';
+import type { UserRecords } from '@/domain/backup/backupSchema';
+import type { RecordCounts } from '@/domain/backup/recordCounts';
 
 import type { Database } from './database';
 import { listEntriesWhere } from './entries';

@@ -27,9 +27,9 @@ export const pastRatesSchema = z
 
 export type PastRates = z.infer<typeof pastRatesSchema>;
 
+/** The dates are kept under another `periodType`, and apply again when it returns to `custom`. */
 function hasValidCustomPeriod({ periodType, periodStart, periodEnd }: PayPeriodRule): boolean {
-  if (periodType !== 'custom') return true;
-  if (!periodStart || !periodEnd) return false;
+  if (!periodStart || !periodEnd) return periodType !== 'custom';
   const dayCount = countDays({ start: periodStart, end: periodEnd });
   return dayCount >= 1 && dayCount <= MAX_CUSTOM_PERIOD_DAYS;
 }

@@ -1,9 +1,13 @@
-import type { Backup, RecordCounts } from '@/domain/backup/backupSchema';
+import type { Backup } from '@/domain/backup/backupSchema';
+import type { RecordCounts } from '@/domain/backup/recordCounts';
 import { getRecordCounts, shareBackup } from '@/services/backup/backup';
 import { pickBackup, restoreBackup } from '@/services/backup/restore';
 import { deleteLocalData } from '@/services/deleteLocalData';
 
 import { type ServiceMutation, useLocalQuery, useServiceMutation } from './localData';
+
+/** A restore blocks the JavaScript thread, so it starts after its spinner has been rendered. */
+const RESTORE_DELAY_MS = 50;
 
 export function useRecordCounts(): RecordCounts {
   return useLocalQuery(['recordCounts'], getRecordCounts);
@@ -18,7 +22,13 @@ export function usePickBackup(): ServiceMutation<void, Backup | null> {
 }
 
 export function useRestoreBackup(): ServiceMutation<Backup> {
-  return useServiceMutation(restoreBackup, { showsErrorInline: true });
+  return useServiceMutation(
+    async (context, backup: Backup) => {
+      await new Promise((resolve) => setTimeout(resolve, RESTORE_DELAY_MS));
+      await restoreBackup(context, backup);
+    },
+    { showsErrorInline: true },
+  );
 }
 
 export function useDeleteLocalData(): ServiceMutation {

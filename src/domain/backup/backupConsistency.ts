@@ -6,22 +6,22 @@ import type { UserRecords } from './backupSchema';
 /** The location of a value in the file, such as `['entries', 12, 'siteId']`. */
 export type FieldPath = PropertyKey[];
 
-function findDuplicateId(name: string, records: { id: string }[]): FieldPath | null {
+function findDuplicateId(listName: string, records: { id: string }[]): FieldPath | null {
   const ids = new Set<string>();
   for (const [index, { id }] of records.entries()) {
-    if (ids.has(id)) return [name, index, 'id'];
+    if (ids.has(id)) return [listName, index, 'id'];
     ids.add(id);
   }
   return null;
 }
 
 function findUnknownSiteId(
-  name: string,
+  listName: string,
   records: { siteId: string | null }[],
   siteIds: Set<string>,
 ): FieldPath | null {
   const index = records.findIndex(({ siteId }) => siteId !== null && !siteIds.has(siteId));
-  return index === -1 ? null : [name, index, 'siteId'];
+  return index === -1 ? null : [listName, index, 'siteId'];
 }
 
 function hasWholeMinuteTimes(entry: TimeEntry): boolean {
@@ -31,7 +31,7 @@ function hasWholeMinuteTimes(entry: TimeEntry): boolean {
 }
 
 /** Returns the name of the field or rule that makes `entry` inconsistent. */
-function findEntryFault(entry: TimeEntry, previousEntry: TimeEntry | undefined): string | null {
+function findViolatedRule(entry: TimeEntry, previousEntry: TimeEntry | undefined): string | null {
   const isRunning = entry.status === 'running';
   if (isRunning !== (entry.end === null)) return 'end';
   if (isRunning !== (entry.endTzOffsetMin === null)) return 'endTzOffsetMin';
@@ -46,8 +46,8 @@ function findEntryFault(entry: TimeEntry, previousEntry: TimeEntry | undefined):
 function findInconsistentEntry(entries: TimeEntry[]): FieldPath | null {
   const sortedEntries = [...entries].sort((a, b) => a.start - b.start);
   for (const [index, entry] of sortedEntries.entries()) {
-    const fault = findEntryFault(entry, sortedEntries[index - 1]);
-    if (fault) return ['entries', entries.indexOf(entry), fault];
+    const rule = findViolatedRule(entry, sortedEntries[index - 1]);
+    if (rule) return ['entries', entries.indexOf(entry), rule];
   }
   return null;
 }

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
+import { MINUTE_MS } from '../dates';
 import { invoiceSchema } from '../documents/invoice';
 import { ENTRY_SOURCES, ENTRY_STATUSES, MAX_NOTE_LENGTH, type TimeEntry } from '../entry';
+import { MAX_ENTRY_MS } from '../entryValidation';
 import { plannedShiftSchema } from '../schedule/plannedShift';
 import { pastRatesSchema, rateCentsSchema, settingsSchema } from '../settings';
-import { MAX_NAME_LENGTH, MAX_RADIUS_M, MIN_RADIUS_M, type Site, SITE_COLORS } from '../site';
+import { MAX_RADIUS_M, MIN_RADIUS_M, type Site, SITE_COLORS } from '../site';
+import { siteNameFormSchema, wifiSsidsSchema } from '../siteForm';
 
 export const BACKUP_FORMAT = 'jobsite-timesheet-backup';
 export const BACKUP_VERSION = 1;
@@ -12,21 +15,23 @@ export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const MAX_UTC_OFFSET_MINUTES = 16 * 60;
+const MAX_ENTRY_MINUTES = MAX_ENTRY_MS / MINUTE_MS;
 
 const idSchema = z.string().min(1).max(64);
+const nameSchema = siteNameFormSchema.shape.name;
 const timestampSchema = z.int().min(Date.parse('0001-01-01')).max(Date.parse('9999-01-01'));
 const utcOffsetSchema = z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
 
 const siteSchema: z.ZodType<Site> = z.object({
   id: idSchema,
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  name: nameSchema,
   color: z.enum(SITE_COLORS),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M),
   detectEnabled: z.boolean(),
-  wifiSsids: z.array(z.string()),
-  clientName: z.string().nullable(),
+  wifiSsids: wifiSsidsSchema,
+  clientName: nameSchema.nullable(),
   rateCents: rateCentsSchema.nullable(),
   pastRates: pastRatesSchema,
   deletedAt: timestampSchema.nullable(),
@@ -53,7 +58,7 @@ const entrySchema: z.ZodType<TimeEntry> = z.object({
   note: z.string().max(MAX_NOTE_LENGTH).nullable(),
   breaks: z.array(breakSchema),
   submissionId: z.uuid().nullable(),
-  submittedMinutes: z.int().nonnegative().nullable(),
+  submittedMinutes: z.int().min(0).max(MAX_ENTRY_MINUTES).nullable(),
   updatedAt: timestampSchema,
 });
 
@@ -74,5 +79,3 @@ export type Backup = z.infer<typeof backupSchema>;
 
 /** The part of a backup that is stored in the database. */
 export type UserRecords = Omit<Backup, 'format' | 'version' | 'createdAt' | 'settings'>;
-
-export type RecordCounts = Record<keyof UserRecords, number>;

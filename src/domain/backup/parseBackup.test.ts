@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildBackup } from '@test/backup';
 import { buildBreak, buildEntry, buildRunningEntry, buildSite, parseTime } from '@test/builders';
 
-import { countBackupRecords, parseBackup } from './parseBackup';
+import { parseBackup } from './parseBackup';
 
 const site = buildSite();
 const entry = buildEntry('7:00', '15:00', { siteId: site.id });
+const approvedEntry = { ...entry, status: 'approved', submissionId: randomUUID() };
 const backup = buildBackup({ sites: [site], entries: [entry] });
 
 function parseWith(overrides: object) {
@@ -40,6 +43,9 @@ describe('parseBackup', () => {
 
   it.each([
     ['sites.0.radiusM', { sites: [{ ...site, radiusM: 5 }] }],
+    ['sites.0.name', { sites: [{ ...site, name: ' ' }] }],
+    ['sites.0.clientName', { sites: [{ ...site, clientName: '' }] }],
+    ['sites.0.wifiSsids', { sites: [{ ...site, wifiSsids: ['Guest', 'Guest'] }] }],
     ['sites.1.id', { sites: [site, site] }],
     ['entries.0.siteId', { sites: [] }],
     ['entries.0.start', { entries: [{ ...entry, start: '7:00' }] }],
@@ -47,6 +53,7 @@ describe('parseBackup', () => {
     ['entries.0.date', { entries: [{ ...entry, date: '2027-01-05' }] }],
     ['entries.0.submissionId', { entries: [{ ...entry, status: 'approved' }] }],
     ['entries.0.submittedMinutes', { entries: [{ ...entry, submittedMinutes: 900 }] }],
+    ['entries.0.submittedMinutes', { entries: [{ ...approvedEntry, submittedMinutes: 1441 }] }],
     ['entries.0.fractionalMinute', { entries: [{ ...entry, end: parseTime('15:00:30') }] }],
     ['entries.0.tooLong', { entries: [buildEntry('7:00', '2027-01-05 7:01')] }],
     [
@@ -57,18 +64,14 @@ describe('parseBackup', () => {
     ['entries.1.overlap', { entries: [buildRunningEntry('7:00'), buildRunningEntry('9:00')] }],
     ['settings.periodEnd', { settings: { ...backup.settings, periodType: 'custom' } }],
     [
+      'settings.periodEnd',
+      { settings: { ...backup.settings, periodStart: '2027-01-09', periodEnd: '2027-01-04' } },
+    ],
+    [
       'settings.logoUri',
       { settings: { ...backup.settings, logoUri: 'https://example.com/a.png' } },
     ],
   ])('reports an invalid value at %s', (path, overrides) => {
     expect(parseWith(overrides)).toEqual({ problem: { code: 'invalid', path } });
-  });
-});
-
-describe('countBackupRecords', () => {
-  it('excludes deleted sites', () => {
-    const sites = [site, buildSite({ deletedAt: parseTime('6:00') })];
-
-    expect(countBackupRecords({ ...backup, sites }).sites).toBe(1);
   });
 });

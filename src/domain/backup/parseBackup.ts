@@ -5,8 +5,6 @@ import {
   BACKUP_VERSION,
   backupHeaderSchema,
   backupSchema,
-  type RecordCounts,
-  type UserRecords,
 } from './backupSchema';
 
 export interface BackupProblem {
@@ -41,14 +39,4 @@ export function parseBackup(text: string): BackupParseResult {
     return { problem: { code: text.includes(BACKUP_FORMAT) ? 'truncated' : 'foreign' } };
   }
   return validateBackup(json);
-}
-
-/** Counts what the user would see after a restore, which leaves out deleted records. */
-export function countBackupRecords(records: UserRecords): RecordCounts {
-  return {
-    sites: records.sites.filter((site) => site.deletedAt === null).length,
-    entries: records.entries.length,
-    plannedShifts: records.plannedShifts.length,
-    invoices: records.invoices.filter((invoice) => invoice.deletedAt === null).length,
-  };
 }

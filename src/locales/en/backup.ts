@@ -3,6 +3,9 @@ export const backup = {
   heading: 'Keep a copy of your hours',
   intro:
     'Your hours are stored on this phone. Save a backup file somewhere safe, in case you lose or replace it.',
+  emptyTitle: 'Coming from another phone?',
+  emptyBody:
+    "Restore its backup file to bring your hours along. There's nothing to back up here yet.",
   share: 'Save a backup',
   onThisPhone: 'On this phone',
   contents:
@@ -15,6 +18,7 @@ export const backup = {
   },
   restore: 'Restore from a file',
   refusedTitle: "That file can't be restored",
+  nothingChanged: 'Nothing was changed',
   confirmTitle: 'Restore this backup?',
   savedAt: 'Saved %{date}, %{time}',
   replaceTitle: 'It replaces everything on this phone',
@@ -23,7 +27,8 @@ export const backup = {
     other:
       "Your %{count} entries, jobsites and settings here will be replaced. This can't be undone.",
   },
-  confirm: 'Replace and restore',
+  confirm: 'Restore',
+  confirmReplace: 'Replace and restore',
   restored: 'Backup restored',
   settingsNotRestored:
     "Your hours were restored, but your settings couldn't be saved. Free up space and restore the file again.",

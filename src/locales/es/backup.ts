@@ -5,6 +5,9 @@ export const backup: Messages['backup'] = {
   heading: 'Guarda una copia de tus horas',
   intro:
     'Tus horas se guardan en este teléfono. Ten una copia en un lugar seguro por si lo pierdes o lo cambias.',
+  emptyTitle: '¿Vienes de otro teléfono?',
+  emptyBody:
+    'Restaura su copia de seguridad para traer tus horas. Aquí todavía no hay nada que guardar.',
   share: 'Guardar una copia',
   onThisPhone: 'En este teléfono',
   contents:
@@ -17,6 +20,7 @@ export const backup: Messages['backup'] = {
   },
   restore: 'Restaurar un archivo',
   refusedTitle: 'No se puede restaurar ese archivo',
+  nothingChanged: 'No se cambió nada',
   confirmTitle: '¿Restaurar esta copia?',
   savedAt: 'Guardada el %{date}, %{time}',
   replaceTitle: 'Reemplaza todo lo de este teléfono',
@@ -24,7 +28,8 @@ export const backup: Messages['backup'] = {
     one: 'Se reemplazarán tu registro, tus obras y tus ajustes. No se puede deshacer.',
     other: 'Se reemplazarán tus %{count} registros, tus obras y tus ajustes. No se puede deshacer.',
   },
-  confirm: 'Reemplazar y restaurar',
+  confirm: 'Restaurar',
+  confirmReplace: 'Reemplazar y restaurar',
   restored: 'Copia restaurada',
   settingsNotRestored:
     'Tus horas se restauraron, pero no se pudieron guardar los ajustes. Libera espacio y restaura el archivo otra vez.',

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Banner, Button, Sheet, useToast } from '@/components';
 import type { Backup } from '@/domain/backup/backupSchema';
-import { countBackupRecords } from '@/domain/backup/parseBackup';
+import { countBackupRecords, hasRecords } from '@/domain/backup/recordCounts';
 import { toLocalDate } from '@/domain/dates';
 import { useRecordCounts, useRestoreBackup } from '@/hooks/backup';
 import { useClock } from '@/hooks/time';
@@ -22,7 +22,9 @@ export function RestoreSheet({ backup, visible, onClose }: RestoreSheetProps): R
   const { t, formatDate, formatTime } = localization;
   const { showToast } = useToast();
   const clock = useClock();
-  const currentEntryCount = useRecordCounts().entries;
+  // Captured at mount, so that the sheet does not show the restored counts while it closes.
+  const [storedCounts] = useState(useRecordCounts());
+  const isReplacing = hasRecords(storedCounts);
   const restoreBackup = useRestoreBackup();
   const createdAt = {
     at: backup.createdAt,
@@ -41,9 +43,8 @@ export function RestoreSheet({ backup, visible, onClose }: RestoreSheetProps): R
       onClose={onClose}
       footer={
         <Button
-          variant="filled"
-          tone={currentEntryCount > 0 ? 'danger' : 'primary'}
-          label={t('backup.confirm')}
+          tone={isReplacing ? 'danger' : 'primary'}
+          label={t(isReplacing ? 'backup.confirmReplace' : 'backup.confirm')}
           loading={restoreBackup.isPending}
           onPress={() => restoreBackup.mutate(backup, { onSuccess: handleRestored })}
         />
@@ -59,13 +60,17 @@ export function RestoreSheet({ backup, visible, onClose }: RestoreSheetProps): R
         })}
         counts={countBackupRecords(backup)}
       />
-      <Banner
-        tone="warning"
-        title={t('backup.replaceTitle')}
-        body={
-          currentEntryCount > 0 ? t('backup.replaceBody', { count: currentEntryCount }) : undefined
-        }
-      />
+      {isReplacing && (
+        <Banner
+          tone="warning"
+          title={t('backup.replaceTitle')}
+          body={
+            storedCounts.entries > 0
+              ? t('backup.replaceBody', { count: storedCounts.entries })
+              : undefined
+          }
+        />
+      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { addDays } from '@/domain/dates';
 import type { Invoice } from '@/domain/documents/invoice';
 import { ROUNDING_INCREMENTS } from '@/domain/rounding';
+import { normalizeName } from '@/domain/siteNames';
 import { buildBackup, buildPickedFile } from '@test/backup';
 import { buildBreak, buildEntry, buildRunningEntry, buildSite, TEST_DATE } from '@test/builders';
 import { buildPlannedShift } from '@test/plannedShifts';
@@ -12,7 +13,10 @@ import { createTestApp, type TestApp } from '@test/testApp';
 import { shareBackup } from './backup';
 import { pickBackup, restoreBackup } from './restore';
 
-const text = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 8 });
+const text = fc
+  .string({ unit: 'grapheme', minLength: 1, maxLength: 8 })
+  .map(normalizeName)
+  .filter(Boolean);
 const rateCents = fc.option(fc.integer({ min: 1, max: 100_000 }));
 const pastRates = rateCents.map((cents) => [{ rateCents: cents, replacedOn: TEST_DATE }]);
 

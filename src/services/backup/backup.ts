@@ -1,10 +1,6 @@
 import { countUserRecords, readUserRecords } from '@/db/userRecords';
-import {
-  type Backup,
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  type RecordCounts,
-} from '@/domain/backup/backupSchema';
+import { type Backup, BACKUP_FORMAT, BACKUP_VERSION } from '@/domain/backup/backupSchema';
+import type { RecordCounts } from '@/domain/backup/recordCounts';
 
 import type { AppContext } from '../context';
 import { getToday } from '../time';

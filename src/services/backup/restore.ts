@@ -4,6 +4,7 @@ import { type BackupProblem, parseBackup } from '@/domain/backup/parseBackup';
 import { AppError } from '@/locales/errorMessage';
 import type { Localization } from '@/locales/localization';
 
+import { runBackgroundTask } from '../backgroundTask';
 import { commitChange } from '../commitChange';
 import type { AppContext } from '../context';
 import { reconcileCrewAfterRestore } from '../crew/localData';
@@ -58,6 +59,7 @@ export async function restoreBackup(context: AppContext, backup: Backup): Promis
   } catch (error) {
     throw new SettingsNotRestoredError(error);
   } finally {
-    await reconcileCrewAfterRestore(context);
+    // The next sync repeats this, so its failure is not a failure of the restore.
+    await runBackgroundTask(context, 'reconcileCrew', () => reconcileCrewAfterRestore(context));
   }
 }
