@@ -62,6 +62,22 @@ test('deletes an entry and restores it with Undo', async ({ app }) => {
   await expect(app.getButton(/Harbor Lofts.*4:00/)).toBeVisible();
 });
 
+test('offers Retry when Undo fails on a full disk', async ({ app }) => {
+  await app.open(morningData);
+  await openEntry(app, 'Harbor Lofts');
+  await app.pressButton('Delete entry');
+  await app.pressButton('Delete');
+  await app.getButton('Undo').waitFor();
+  await app.setDiskFull(true);
+  await app.pressButton('Undo');
+  await app.getButton('Retry').waitFor();
+
+  await app.setDiskFull(false);
+  await app.pressButton('Retry');
+
+  await expect(app.getButton(/Harbor Lofts.*4:00/)).toBeVisible();
+});
+
 test('keeps a typed note through a failed save and a cancelled close', async ({ app, page }) => {
   await app.open(morningData);
   await openEntry(app, 'Harbor Lofts');

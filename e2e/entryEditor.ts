@@ -32,10 +32,10 @@ export function setEntryDate(app: PreviewApp, field: 'start' | 'end', date: stri
 }
 
 /** Deletes every entry without using the screens, as an Undo or a restore would. */
-export function deleteStoredEntries(app: PreviewApp) {
-  return app.page.evaluate(async () => {
+export function deleteStoredEntries(app: PreviewApp, { emitsChange = true } = {}) {
+  return app.page.evaluate(async (shouldEmit) => {
     const { db, changes } = await window.previewControls.loadContext();
     db.run('delete from entries');
-    changes.emit();
-  });
+    if (shouldEmit) changes.emit();
+  }, emitsChange);
 }

@@ -1,9 +1,10 @@
 import { SAMPLE_SITES } from '@dev/sampleData';
-import { buildEntry } from '@test/builders';
+import { buildEntry, buildRunningEntry } from '@test/builders';
 
 import { openNewEntry, setEntryTime } from './entryEditor';
 import { expect, test } from './fixtures';
 import type { PreviewApp } from './previewApp';
+import { grantPro } from './pro';
 
 function expectTotal(app: PreviewApp, duration: string, decimalHours: string) {
   return expect(app.page.getByRole('group', { name: /^Total,/ })).toHaveText(
@@ -84,6 +85,42 @@ test('opens the entries of a day or a site', async ({ app }) => {
   await app.openTab('payPeriod');
   await app.pressButton(/^Wednesday, January 6/);
   await expect(app.getText('7:45 in 2 entries')).toBeVisible();
+});
+
+test('adds an entry from a day row without entries', async ({ app }) => {
+  await app.open();
+  await app.openTab('payPeriod');
+
+  await app.pressButton(/^Wednesday, January 6/);
+  await app.pressButton('Confirm entry');
+
+  await expect(app.getButton('Wednesday, January 6, 8 h, 8.00 hours')).toBeVisible();
+});
+
+test('ends the running entry that a new entry overlaps', async ({ app }) => {
+  await app.open({ entries: [buildRunningEntry('7:02:30')] });
+  await app.openTab('payPeriod');
+  await app.pressButton(/^Wednesday, January 6/);
+
+  await app.pressButton('End that shift first');
+  await app.pressButton('Set end time');
+  await setEntryTime(app, 'end', '15:32');
+  await app.pressButton('Confirm entry');
+  await app.getText('New entry').waitFor();
+  await app.pressButton('Confirm entry');
+
+  await expectTotal(app, '16:30', '16.50');
+});
+
+test('opens Export on the displayed period', async ({ app }) => {
+  await app.open({ hasSampleData: true });
+  await grantPro(app);
+  await app.openTab('payPeriod');
+  await app.pressButton('Previous period');
+
+  await app.pressButton('Export');
+
+  await expect(app.getButton(/^Dates.*Dec 28, 2026 – Jan 3, 2027/)).toBeVisible();
 });
 
 test('counts an entry that was saved for later once it is confirmed', async ({ app }) => {

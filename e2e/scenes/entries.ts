@@ -4,7 +4,13 @@ import { buildBreak, buildEntry, buildRunningEntry, buildSite } from '@test/buil
 
 import { periodScenes } from './period';
 import type { Scenes } from './scene';
-import { deleteStoredEntries, openEntry, openNewEntry, setEntryTime } from '../entryEditor';
+import {
+  deleteStoredEntries,
+  openEntry,
+  openNewEntry,
+  setEntryDate,
+  setEntryTime,
+} from '../entryEditor';
 import type { PreviewApp } from '../previewApp';
 import { grantPro } from '../pro';
 
@@ -97,6 +103,14 @@ export const entriesScenes: Scenes = {
     await setEntryTime(app, 'start', '10:00');
     await app.getText(app.t('entries.violations.overlap')).waitFor();
   },
+  'entry-editor-overlap-running': async (app) => {
+    await app.open({ sites, entries: [buildRunningEntry('7:00', { siteId: maple.id })] });
+    await openNewEntry(app);
+    await setEntryDate(app, 'start', '2027-01-06');
+    await app.getButton(app.t('entries.fixes.endRunningEntry')).waitFor();
+  },
+  'entry-editor-daylight-saving': (app) =>
+    showEditor(app, buildEntry('2026-10-31 23:00', '2026-11-01 7:00', { siteId: maple.id })),
   'entry-editor-unconfirmed': (app) => showEditor(app, { ...entry, status: 'unconfirmed' }),
   'entry-editor-running': (app) => showEditor(app, runningEntry),
   'entry-editor-submitted': (app) => showLockedEntry(app, 'submitted'),
@@ -115,6 +129,14 @@ export const entriesScenes: Scenes = {
     await showEditor(app, runningEntry);
     await app.seedData({ entries: [entry] });
     await app.getText(app.t('entries.editor.changedTitle')).waitFor();
+  },
+  'entry-editor-not-found': async (app) => {
+    await app.open({ sites, entries: [entry] });
+    await app.openTab('entries');
+    await app.getText(maple.name).waitFor();
+    await deleteStoredEntries(app, { emitsChange: false });
+    await app.getText(maple.name).click();
+    await app.getText(app.t('entries.editor.notFoundTitle')).waitFor();
   },
   'entry-editor-deleted': async (app) => {
     await showEditor(app);

@@ -5,9 +5,10 @@ import {
   truncateToMinute,
   type ZonedTime,
 } from './dates';
+import { getDurationMs, type Interval } from './detection/interval';
 import type { Break } from './entry';
 import type { EntryDraft } from './entryDraft';
-import { findLongestInterval, getLengthMs, type Interval, listGaps } from './entryGaps';
+import { findLongestInterval, listGaps } from './entryGaps';
 import { addCalendarDays } from './timeEditing';
 
 const DEFAULT_BREAK_MS = 30 * MINUTE_MS;
@@ -20,12 +21,12 @@ export function getDraftInterval(draft: EntryDraft, now: Timestamp): Interval {
 
 /**
  * Returns the initial times of a new break: up to 30 minutes from the quarter hour at the middle of
- * the longest stretch without a break. Returns null when no whole minute is free.
+ * the longest interval without a break. Returns null when no whole minute is free.
  */
 export function suggestBreakInterval(entryInterval: Interval, breaks: Break[]): Interval | null {
   const gap = findLongestInterval(listGaps(entryInterval, breaks));
   if (!gap) return null;
-  const middle = gap.start + getLengthMs(gap) / 2;
+  const middle = gap.start + getDurationMs(gap) / 2;
   const alignedStart = middle - (middle % BREAK_ALIGNMENT_MS);
   const start = alignedStart > gap.start ? alignedStart : truncateToMinute(middle);
   return start >= gap.start ? { start, end: Math.min(start + DEFAULT_BREAK_MS, gap.end) } : null;

@@ -6,9 +6,10 @@ import {
   truncateToMinute,
   type ZonedTime,
 } from './dates';
+import { getDurationMs, type Interval } from './detection/interval';
 import { clipBreaks, type TimeEntry } from './entry';
 import type { EntryDraft } from './entryDraft';
-import { findLongestInterval, getLengthMs, type Interval, listGaps } from './entryGaps';
+import { findLongestInterval, listGaps } from './entryGaps';
 import { changeStartDate, hasValidDuration, type TimeContext } from './entryTimeEdits';
 import type { EntryViolation } from './entryValidation';
 import { addCalendarDays, setInstant } from './timeEditing';
@@ -29,16 +30,16 @@ function findNearestFreeInterval(
   entries: TimeEntry[],
   now: Timestamp,
 ): Interval | undefined {
-  const lengthMs = getLengthMs(interval);
+  const durationMs = getDurationMs(interval);
   const bounds = {
     start: interval.start - FIX_SEARCH_MS,
     end: Math.min(interval.end + FIX_SEARCH_MS, truncateToMinute(now)),
   };
   return listGaps(bounds, entries)
-    .filter((gap) => getLengthMs(gap) >= lengthMs)
-    .map((gap) => Math.min(Math.max(interval.start, gap.start), gap.end - lengthMs))
+    .filter((gap) => getDurationMs(gap) >= durationMs)
+    .map((gap) => Math.min(Math.max(interval.start, gap.start), gap.end - durationMs))
     .sort((a, b) => Math.abs(a - interval.start) - Math.abs(b - interval.start))
-    .map((start) => ({ start, end: start + lengthMs }))[0];
+    .map((start) => ({ start, end: start + durationMs }))[0];
 }
 
 function fixOverlap(

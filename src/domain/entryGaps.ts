@@ -7,38 +7,25 @@ import {
   type Timestamp,
   truncateToMinute,
 } from './dates';
+import { getDurationMs, type Interval, subtractIntervals } from './detection/interval';
 import type { TimeContext } from './entryTimeEdits';
 
 const DEFAULT_START_HOUR = 8;
 const DEFAULT_END_HOUR = 16;
 
-/** From `start`, inclusive, to `end`, exclusive. */
-export interface Interval {
-  start: Timestamp;
-  end: Timestamp;
-}
-
 /** An entry or a break. A null `end` occupies all time from `start`. */
 type OccupiedInterval = { start: Timestamp; end: Timestamp | null };
 
-export function getLengthMs({ start, end }: Interval): number {
-  return end - start;
-}
-
 export function findLongestInterval(intervals: Interval[]): Interval | undefined {
-  return [...intervals].sort((a, b) => getLengthMs(b) - getLengthMs(a))[0];
+  return [...intervals].sort((a, b) => getDurationMs(b) - getDurationMs(a))[0];
 }
 
 /** Lists the parts of `bounds` that `occupied` does not cover, in time order. */
 export function listGaps(bounds: Interval, occupied: OccupiedInterval[]): Interval[] {
-  const gaps: Interval[] = [];
-  let cursor = bounds.start;
-  for (const item of [...occupied].sort((a, b) => a.start - b.start)) {
-    gaps.push({ start: cursor, end: Math.min(truncateToMinute(item.start), bounds.end) });
-    cursor = Math.max(cursor, item.end ?? Infinity);
-  }
-  gaps.push({ start: cursor, end: bounds.end });
-  return gaps.filter((gap) => gap.end > gap.start);
+  return subtractIntervals(
+    bounds,
+    occupied.map(({ start, end }) => ({ start: truncateToMinute(start), end: end ?? Infinity })),
+  ).filter((gap) => gap.end > gap.start);
 }
 
 /**
@@ -58,7 +45,7 @@ export function suggestEntryInterval(
   };
   const latestEnd = Math.min(resolveHour(addDays(date, 1), 0), truncateToMinute(now));
   const listUsableGaps = (start: Timestamp): Interval[] =>
-    listGaps({ start, end: latestEnd }, entries).filter((gap) => getLengthMs(gap) >= HOUR_MS);
+    listGaps({ start, end: latestEnd }, entries).filter((gap) => getDurationMs(gap) >= HOUR_MS);
 
   const [gap] = listUsableGaps(workday.start);
   if (gap) {

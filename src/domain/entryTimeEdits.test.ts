@@ -1,7 +1,7 @@
 import { buildBreak, parseTime, parseZonedTime } from '@test/builders';
 import { buildDraft, buildTimeContext } from '@test/entryDrafts';
 
-import { changeEndTime, changeStartDate } from './entryTimeEdits';
+import { addDraftEnd, changeEndTime, changeStartDate } from './entryTimeEdits';
 
 const timeContext = buildTimeContext('2027-01-08 9:00');
 
@@ -47,7 +47,15 @@ describe('changeStartDate', () => {
     );
   });
 
-  it('leaves the end untouched when the duration is then valid', () => {
+  it('moves the end of a short entry across the start of daylight saving', () => {
+    const draft = buildDraft('2026-03-08 8:00', '9:00');
+
+    expect(changeStartDate(draft, parseZonedTime('2026-03-07 8:00'), timeContext).end).toEqual(
+      parseZonedTime('2026-03-07 9:00'),
+    );
+  });
+
+  it('keeps the end when the new date corrects an invalid duration', () => {
     const draft = buildDraft('22:00', '6:00');
 
     expect(changeStartDate(draft, parseZonedTime('2027-01-03 22:00'), timeContext).end).toEqual(
@@ -59,5 +67,30 @@ describe('changeStartDate', () => {
     const draft = buildDraft('8:00', '9:00', { end: null });
 
     expect(changeStartDate(draft, parseZonedTime('2027-01-03 8:00'), timeContext).end).toBeNull();
+  });
+});
+
+describe('addDraftEnd', () => {
+  const draft = buildDraft('7:00', '8:00', { start: parseZonedTime('7:00:40'), end: null });
+
+  it.each([
+    ['the current minute within 12 hours', '16:20:30', '16:20'],
+    ['8 hours after the start of a longer entry', '2027-01-06 9:00', '15:00'],
+  ])('ends at %s', (_name, now, expectedEnd) => {
+    expect(addDraftEnd(draft, buildTimeContext(now)).end).toEqual(parseZonedTime(expectedEnd));
+  });
+
+  it('keeps a break that is later than 8 hours after the start', () => {
+    const breaks = [buildBreak('16:00', '16:30')];
+
+    expect(addDraftEnd({ ...draft, breaks }, timeContext).breaks).toEqual(breaks);
+  });
+
+  it('ends an open break with the entry', () => {
+    const breaks = [buildBreak('14:30', '14:30', { end: null })];
+
+    expect(addDraftEnd({ ...draft, breaks }, timeContext).breaks).toMatchObject([
+      { end: parseTime('15:00') },
+    ]);
   });
 });

@@ -4,13 +4,16 @@ import {
   HOUR_MS,
   type Timestamp,
   toLocalDate,
+  truncateToMinute,
   type ZonedTime,
 } from './dates';
+import { DEFAULT_SHIFT_MS, LONG_SHIFT_MS } from './detection/constants';
+import { clipBreaks } from './entry';
 import type { EntryDraft } from './entryDraft';
 import { MAX_ENTRY_MS } from './entryValidation';
 import { addCalendarDays, setInstant } from './timeEditing';
 
-/** Above this, an end before the start is more likely an AM/PM slip than an overnight shift. */
+/** Above this, an end before the start is more likely an AM/PM error than an overnight shift. */
 const MAX_INFERRED_OVERNIGHT_MS = 16 * HOUR_MS;
 
 export interface TimeContext {
@@ -46,8 +49,8 @@ export function changeEndTime(draft: EntryDraft, end: ZonedTime, context: TimeCo
 }
 
 /**
- * Applies a new date to the start. The end stays if the duration is then valid. Otherwise the end
- * and the breaks move by the same number of days.
+ * Applies a new date to the start, and moves the end and the breaks by the same number of days.
+ * They stay when the new date by itself corrects an invalid duration.
  */
 export function changeStartDate(
   draft: EntryDraft,
@@ -55,8 +58,10 @@ export function changeStartDate(
   context: TimeContext,
 ): EntryDraft {
   const dayCount = countDaysBetween(toLocalDate(draft.start), toLocalDate(start));
-  if (dayCount === 0 || !draft.end || hasValidDuration(start, draft.end))
+  if (dayCount === 0 || !draft.end) return { ...draft, start };
+  if (!hasValidDuration(draft.start, draft.end) && hasValidDuration(start, draft.end)) {
     return { ...draft, start };
+  }
 
   const { getOffset } = context;
   const moveInstant = (at: Timestamp): Timestamp =>
@@ -70,5 +75,22 @@ export function changeStartDate(
       start: moveInstant(item.start),
       end: item.end === null ? null : moveInstant(item.end),
     })),
+  };
+}
+
+/**
+ * Gives the draft of a running entry an initial end: now, or, once LONG_SHIFT_MS have passed, the
+ * end of a default shift that includes every break. An open break ends with the entry.
+ */
+export function addDraftEnd(draft: EntryDraft, { now, getOffset }: TimeContext): EntryDraft {
+  const start = truncateToMinute(draft.start.at);
+  const breakTimes = draft.breaks.map((item) => item.end ?? item.start);
+  const end = truncateToMinute(
+    now - start <= LONG_SHIFT_MS ? now : Math.max(start + DEFAULT_SHIFT_MS, ...breakTimes),
+  );
+  return {
+    ...draft,
+    end: setInstant(draft.start, end, getOffset),
+    breaks: clipBreaks(draft.breaks, start, end),
   };
 }

@@ -37,3 +37,11 @@ it('keeps the time of day when a date moves across daylight saving', () => {
     offsetMinutes: -420,
   });
 });
+
+it('clamps a date before the year 2000', () => {
+  const wallTime = { date: '0027-01-04', minuteOfDay: 8 * 60 };
+
+  expect(setWallTime(parseZonedTime('8:00'), wallTime, getTestOffset)).toEqual(
+    parseZonedTime('2000-01-01 8:00'),
+  );
+});

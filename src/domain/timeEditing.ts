@@ -9,6 +9,9 @@ import {
   type ZonedTime,
 } from './dates';
 
+/** Pickers reach back to the year 1, for which runtimes report no usable UTC offset. */
+const MIN_EDITABLE_DATE = '2000-01-01';
+
 /**
  * Returns the zone in which `time` is edited: the phone's zone if `time` has that zone's offset,
  * and otherwise the fixed offset that `time` was recorded with.
@@ -27,14 +30,15 @@ export function setInstant(
 }
 
 /**
- * Returns `wallTime` in the zone of `time`. An unchanged wall time keeps its seconds, and a wall
- * time that occurs twice keeps the offset of `time`.
+ * Returns a wall time in the zone of `time`. An unchanged wall time keeps its seconds, and a wall
+ * time that occurs twice keeps the offset of `time`. The date is clamped to MIN_EDITABLE_DATE.
  */
 export function setWallTime(
   time: ZonedTime,
-  wallTime: WallTime,
+  { date, minuteOfDay }: WallTime,
   getPhoneOffset: GetUtcOffsetMinutes,
 ): ZonedTime {
+  const wallTime = { date: date < MIN_EDITABLE_DATE ? MIN_EDITABLE_DATE : date, minuteOfDay };
   const getOffset = selectZone(time, getPhoneOffset);
   const sameOffsetTime = resolveWallTime(wallTime, () => time.offsetMinutes);
   if (sameOffsetTime.at === truncateToMinute(time.at)) return time;

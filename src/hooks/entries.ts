@@ -108,5 +108,5 @@ export function useDeleteEntry(): ServiceMutation<string, TimeEntry | null> {
 }
 
 export function useRestoreEntry(): ServiceMutation<TimeEntry, TimeEntry> {
-  return useServiceMutation(restoreEntry);
+  return useServiceMutation(restoreEntry, { showsErrorInline: true });
 }

@@ -1,6 +1,7 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components';
+import { Banner, type ButtonAction } from '@/components';
 import { type LocalDate, toLocalDate } from '@/domain/dates';
 import type { EntryDraft } from '@/domain/entryDraft';
 import type { EntryFix } from '@/domain/entryFixes';
@@ -46,16 +47,26 @@ export function DraftProblemBanner({
   onFix,
 }: DraftProblemBannerProps): ReactElement {
   const localization = useLocalization();
+  const navigation = useNavigation();
+
+  function getAction(): ButtonAction | undefined {
+    if (fix)
+      return { label: describeFix(fix, date, localization), onPress: () => onFix(fix.draft) };
+    if (conflictingEntry?.status !== 'running') return undefined;
+    // `push` keeps this editor and its draft below the other one.
+    const openEditor = StackActions.push('EntryEditor', { entryId: conflictingEntry.id });
+    return {
+      label: localization.t('entries.fixes.endRunningEntry'),
+      onPress: () => navigation.dispatch(openEditor),
+    };
+  }
+
   return (
     <Banner
       tone="danger"
       title={localization.t(`entries.violations.${violation.code}`)}
       body={conflictingEntry ? describeEntry(conflictingEntry, localization) : undefined}
-      action={
-        fix
-          ? { label: describeFix(fix, date, localization), onPress: () => onFix(fix.draft) }
-          : undefined
-      }
+      action={getAction()}
     />
   );
 }

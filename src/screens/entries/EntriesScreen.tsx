@@ -4,6 +4,7 @@ import { Button, EmptyState, IconButton, TabPage } from '@/components';
 import { formatDuration } from '@/domain/duration';
 import type { EntryFilter } from '@/domain/entryList';
 import { useEntryDays, useEntrySummary } from '@/hooks/entries';
+import { useToday } from '@/hooks/time';
 import { useLocalization } from '@/locales/LocalizationContext';
 import type { TabScreenProps } from '@/navigation/routes';
 
@@ -15,8 +16,10 @@ export function EntriesScreen({ navigation, route }: TabScreenProps<'Entries'>):
   const filter: EntryFilter = route.params ?? {};
   const { days, loadNextPage } = useEntryDays(filter);
   const summary = useEntrySummary(filter);
+  const today = useToday();
+  const isFutureRange = filter.range !== undefined && filter.range.start > today;
   const isFiltered = filter.siteId !== undefined || filter.range !== undefined;
-  const isFirstUse = days.length === 0 && !isFiltered;
+  const hasNoEntries = days.length === 0 && !isFiltered;
   const subtitle = t(filter.range ? 'entries.list.rangeSummary' : 'entries.list.periodSummary', {
     duration: formatDuration(summary.minutes),
     count: summary.entryCount,
@@ -26,7 +29,7 @@ export function EntriesScreen({ navigation, route }: TabScreenProps<'Entries'>):
     navigation.navigate('EntryEditor', { date: filter.range?.end, siteId: filter.siteId });
   }
 
-  const emptyState = isFirstUse ? (
+  const emptyState = hasNoEntries ? (
     <EmptyState
       icon="list"
       title={t('entries.list.emptyTitle')}
@@ -38,7 +41,11 @@ export function EntriesScreen({ navigation, route }: TabScreenProps<'Entries'>):
       icon="funnel"
       title={t('entries.list.noMatchTitle')}
       message={t('entries.list.noMatchBody')}
-      action={{ label: t('entries.list.addHours'), icon: 'add', onPress: addEntry }}
+      action={
+        isFutureRange
+          ? undefined
+          : { label: t('entries.list.addHours'), icon: 'add', onPress: addEntry }
+      }
     >
       <Button
         variant="plain"
@@ -62,7 +69,7 @@ export function EntriesScreen({ navigation, route }: TabScreenProps<'Entries'>):
         />
       }
     >
-      {!isFirstUse && (
+      {!hasNoEntries && (
         <EntryFilters
           filter={filter}
           site={summary.site}

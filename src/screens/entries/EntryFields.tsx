@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { ListGroup, ListRow } from '@/components';
+import { Button, ListGroup, ListRow } from '@/components';
 import { toLocalDate } from '@/domain/dates';
 import type { EntryStatus } from '@/domain/entry';
 import type { EntryDraft } from '@/domain/entryDraft';
 import { listInvalidFields } from '@/domain/entryFixes';
-import { changeEndTime, changeStartDate } from '@/domain/entryTimeEdits';
+import { addDraftEnd, changeEndTime, changeStartDate } from '@/domain/entryTimeEdits';
 import type { EntryViolation } from '@/domain/entryValidation';
 import type { Site } from '@/domain/site';
 import { setInstant } from '@/domain/timeEditing';
@@ -20,7 +20,7 @@ import { SitePickerSheet } from '../sites/SitePickerSheet';
 interface EntryFieldsProps {
   draft: EntryDraft;
   site: Site | null;
-  /** Undefined until the entry is stored. */
+  /** Undefined hides the row. */
   status: EntryStatus | undefined;
   violation: EntryViolation | undefined;
   onChange: (draft: EntryDraft) => void;
@@ -41,11 +41,17 @@ export function EntryFields({
   const invalidFields = violation ? listInvalidFields(draft, violation) : [];
   // Today in the entry's time zone, which can be a day ahead of the phone's.
   const maximumDate = toLocalDate(setInstant(draft.start, now, getOffset));
-  const isInOtherZone = getOffset(draft.start.at) !== draft.start.offsetMinutes;
+
+  function getFootnote(): string | undefined {
+    const { at, offsetMinutes } = draft.start;
+    if (getOffset(at) !== offsetMinutes) return t('entries.editor.otherTimeZone');
+    const hasOffsetChanged = draft.end !== null && draft.end.offsetMinutes !== offsetMinutes;
+    return hasOffsetChanged ? t('entries.editor.offsetChanged') : undefined;
+  }
 
   return (
     <>
-      <ListGroup footnote={isInOtherZone ? t('entries.editor.otherTimeZone') : undefined}>
+      <ListGroup footnote={getFootnote()}>
         <ListRow
           title={t('entries.editor.site')}
           trailing={<SiteLabel site={site} />}
@@ -62,7 +68,7 @@ export function EntryFields({
             )
           }
         />
-        {draft.end && (
+        {draft.end ? (
           <DateTimeField
             label={t('entries.editor.end')}
             value={draft.end}
@@ -70,6 +76,18 @@ export function EntryFields({
             invalid={invalidFields.includes('end')}
             onChange={(end, part) =>
               onChange(part === 'time' ? changeEndTime(draft, end, timeContext) : { ...draft, end })
+            }
+          />
+        ) : (
+          <ListRow
+            title={t('entries.editor.end')}
+            trailing={
+              <Button
+                variant="tinted"
+                size="small"
+                label={t('entries.editor.setEnd')}
+                onPress={() => onChange(addDraftEnd(draft, timeContext))}
+              />
             }
           />
         )}

@@ -10,7 +10,6 @@ import {
   playHaptic,
   StackPage,
   TextField,
-  useConfirm,
   useToast,
 } from '@/components';
 import { MINUTE_MS } from '@/domain/dates';
@@ -18,21 +17,15 @@ import { getWorkedMs, MAX_NOTE_LENGTH, type TimeEntry } from '@/domain/entry';
 import type { DraftStatus } from '@/domain/entryDraft';
 import type { WithSite } from '@/domain/site';
 import { useDiscardGuard } from '@/hooks/discardGuard';
-import {
-  type InitialEntryDraft,
-  useDeleteEntry,
-  useDraftPreview,
-  useRestoreEntry,
-  useSaveEntry,
-} from '@/hooks/entries';
+import { type InitialEntryDraft, useDraftPreview, useSaveEntry } from '@/hooks/entries';
 import { useNow } from '@/hooks/time';
-import { describeEntry } from '@/locales/entryText';
 import { useLocalization } from '@/locales/LocalizationContext';
 
 import { BreaksSection } from './BreaksSection';
 import { DraftProblemBanner } from './DraftProblemBanner';
 import { DurationTiles } from './DurationTiles';
 import { EntryFields } from './EntryFields';
+import { useEntryDeletion } from './useEntryDeletion';
 import { useEntryForm } from './useEntryForm';
 
 interface EntryFormProps {
@@ -43,10 +36,8 @@ interface EntryFormProps {
 }
 
 export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): ReactElement {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   const { showToast } = useToast();
-  const confirm = useConfirm();
   const now = useNow(MINUTE_MS);
   const { form, baseDraft, draft, setDraft, isDirty, hasStoredEntryChanged } = useEntryForm(
     initial.draft,
@@ -57,47 +48,30 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
   const { entry, problem } = useDraftPreview(initial.id, draft);
   const closeWithoutAsking = useDiscardGuard(isDirty);
   const saveEntry = useSaveEntry();
-  const deleteEntry = useDeleteEntry();
-  const restoreEntry = useRestoreEntry();
+  const { requestDeletion, isDeleting } = useEntryDeletion(closeWithoutAsking);
   // The form's own write must not be reported as a change from elsewhere while the screen closes.
-  const isClosing = [saveEntry, deleteEntry].some((write) => write.isPending || write.isSuccess);
+  const isClosing = saveEntry.isPending || saveEntry.isSuccess || isDeleting;
   const isRunning = draft.end === null;
+  const isEndingShift = !isRunning && storedEntry?.status === 'running';
   const needsConfirmation = !isRunning && storedEntry?.status !== 'confirmed';
 
-  function saveDraft(status: DraftStatus, message: string): void {
+  function saveDraft(status: DraftStatus): void {
     if (isClosing) return;
-    function finishSaving(): void {
+    const confirmedKey = needsConfirmation ? 'confirmed' : 'saved';
+    const messageKey = status === 'confirmed' ? confirmedKey : 'savedForLater';
+    function handleSaved(): void {
       void playHaptic('success');
       closeWithoutAsking();
-      showToast({ message });
+      showToast({ message: t(`entries.editor.${messageKey}`) });
     }
     void form.handleSubmit(
       (values) =>
         saveEntry.mutate(
           { id: initial.id, baseDraft, draft: values, status },
-          { onSuccess: finishSaving },
+          { onSuccess: handleSaved },
         ),
       () => noteInputRef.current?.focus(),
     )();
-  }
-
-  function finishDeleting(deletedEntry: TimeEntry | null): void {
-    closeWithoutAsking();
-    if (!deletedEntry) return;
-    showToast({
-      message: t('entries.editor.deleted'),
-      action: { label: t('common.undo'), onPress: () => restoreEntry.mutate(deletedEntry) },
-    });
-  }
-
-  async function confirmDeletion(target: WithSite<TimeEntry>): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('entries.editor.deleteTitle'),
-      message: t('entries.editor.deleteBody', { entry: describeEntry(target, localization) }),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (isConfirmed) deleteEntry.mutate(target.id, { onSuccess: finishDeleting });
   }
 
   return (
@@ -110,7 +84,7 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
             icon="trash-outline"
             tone="danger"
             label={t('entries.editor.delete')}
-            onPress={() => void confirmDeletion(storedEntry)}
+            onPress={() => void requestDeletion(storedEntry)}
           />
         )
       }
@@ -119,12 +93,7 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
           size={needsConfirmation ? 'large' : 'medium'}
           label={t(needsConfirmation ? 'entries.editor.confirm' : 'entries.editor.saveChanges')}
           disabled={problem !== null}
-          onPress={() =>
-            saveDraft(
-              'confirmed',
-              t(needsConfirmation ? 'entries.editor.confirmed' : 'entries.editor.saved'),
-            )
-          }
+          onPress={() => saveDraft('confirmed')}
         />
       }
     >
@@ -142,7 +111,7 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
       <EntryFields
         draft={draft}
         site={entry.site}
-        status={storedEntry?.status}
+        status={isEndingShift ? undefined : storedEntry?.status}
         violation={problem?.violation}
         onChange={setDraft}
       />
@@ -174,7 +143,7 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
           variant="plain"
           label={t('entries.editor.saveForLater')}
           disabled={problem !== null}
-          onPress={() => saveDraft('unconfirmed', t('entries.editor.savedForLater'))}
+          onPress={() => saveDraft('unconfirmed')}
         />
       )}
     </StackPage>

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text } from '@/components';
-import { PressableRow } from '@/components/lists/PressableRow';
+import { PressableRow, Row, Text } from '@/components';
 import { getRoundedMinutes } from '@/domain/countedTime';
 import { MINUTE_MS, SECOND_MS, toLocalDate } from '@/domain/dates';
 import { formatDuration } from '@/domain/duration';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Divider, IconButton, TabPage } from '@/components';
-import { type DateRange, isDateInRange } from '@/domain/dates';
+import { type DateRange, isDateInRange, type LocalDate } from '@/domain/dates';
 import { getPayPeriod } from '@/domain/payPeriod';
 import { usePeriodSheet } from '@/hooks/period';
 import { useSettings } from '@/hooks/settings';
@@ -38,6 +38,14 @@ export function PayPeriodScreen({ navigation, route }: TabScreenProps<'PayPeriod
     navigation.setParams({ date: isDateInRange(today, period) ? undefined : period.start });
   }
 
+  function openDate(date: LocalDate): void {
+    if (date <= today && !sheet.entryDates.includes(date)) {
+      navigation.navigate('EntryEditor', { date });
+    } else {
+      navigation.navigate('Entries', { range: { start: date, end: date } });
+    }
+  }
+
   const navigator = <PeriodNavigator range={range} onChange={showPeriod} />;
   const earnings = <PeriodEarnings range={range} />;
   const submissionStatus = <PeriodSubmissionStatus range={range} />;
@@ -68,9 +76,7 @@ export function PayPeriodScreen({ navigation, route }: TabScreenProps<'PayPeriod
       {!isCompact && <View style={styles.navigator}>{navigator}</View>}
       <PeriodDayList
         days={sheet.days}
-        onSelectDate={(date) =>
-          navigation.navigate('Entries', { range: { start: date, end: date } })
-        }
+        onSelectDate={openDate}
         header={
           <>
             {isCompact && navigator}

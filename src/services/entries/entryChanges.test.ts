@@ -91,6 +91,16 @@ describe('saveEntry', () => {
     });
   });
 
+  it('finishes a running entry that is given an end', () => {
+    const entry = storeEntry(buildRunningEntry('7:02:30'));
+
+    expect(editEntry(entry, { end: parseZonedTime('15:30') })).toMatchObject({
+      status: 'confirmed',
+      start: parseTime('7:02'),
+      end: parseTime('15:30'),
+    });
+  });
+
   it('keeps a clock-out that happened during editing', () => {
     const runningEntry = storeEntry(buildRunningEntry('7:02:30'));
     storeEntry(buildEntry('7:02', '15:30', { id: runningEntry.id }));

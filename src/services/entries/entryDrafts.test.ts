@@ -45,6 +45,15 @@ describe('createEntryDraft', () => {
     expect(createEntryDraft(app.context, { date }).start).toEqual(parseZonedTime(expectedStart));
   });
 
+  it('keeps a requested date that is after the start of the running entry', async () => {
+    const app = await createTestApp({ time: '2027-01-08 10:00' });
+    app.addEntries(buildRunningEntry('7:00'));
+
+    expect(createEntryDraft(app.context, { date: '2027-01-06' }).start).toEqual(
+      parseZonedTime('2027-01-06 8:00'),
+    );
+  });
+
   it('uses the site of the latest entry', async () => {
     const app = await createTestApp({ time: '18:00' });
     const [earlierSite, latestSite] = [app.addSite(), app.addSite()];

@@ -44,12 +44,13 @@ export function getEntry({ db }: AppContext, id: string): WithSite<TimeEntry> | 
   return entry && { ...entry, site: findSite(db, entry.siteId) };
 }
 
-/** Returns a valid draft for a new entry: free times on `date` or today, at the latest site. */
+/** Returns the draft of a new entry: free times on `date` or today, at the latest site. */
 export function createEntryDraft(context: AppContext, defaults: NewEntryDefaults = {}): EntryDraft {
   const { db, clock } = context;
-  // No time is free after the start of a running entry, or in the future.
-  const maxDate = findRunningEntry(db)?.date ?? getToday(clock);
-  const date = defaults.date && defaults.date < maxDate ? defaults.date : maxDate;
+  const today = getToday(clock);
+  // No time is free after the start of a running entry.
+  const requestedDate = defaults.date ?? findRunningEntry(db)?.date ?? today;
+  const date = requestedDate < today ? requestedDate : today;
   // Two days on each side of midnight UTC cover `date` and the day before in every time zone.
   const midnightUtc = Date.parse(date);
   const entries = listEntriesBetween(db, midnightUtc - 2 * DAY_MS, midnightUtc + 2 * DAY_MS);
