@@ -76,7 +76,7 @@ test('shifts dates, day rows and totals with previous and next', async ({ app })
   await expectTotal(app, '25:00', '25.00');
 });
 
-test('opens the entries of a day or a site', async ({ app }) => {
+test('replaces the site filter when it opens the entries of a day', async ({ app }) => {
   await app.open({ hasSampleData: true });
   await app.openTab('payPeriod');
   await app.pressButton(/^Harbor Lofts/);
@@ -171,27 +171,27 @@ test('scrolls a 366-day period under a pinned total on a small phone', async ({ 
   await expect(page.getByRole('group', { name: /^Total,/ })).toBeInViewport({ ratio: 1 });
 });
 
-test('adds one unrecorded visit and dismisses another', async ({ app }) => {
-  const { maple, harbor } = SAMPLE_SITES;
-  await app.open({ time: '6:00', sites: [maple, harbor] });
-  for (const [site, start, end] of [
-    [maple, '7:00', '11:00'],
-    [harbor, '12:00', '15:00'],
-  ] as const) {
-    await app.setTime(start);
-    await app.moveTo(site);
-    await app.setTime(end);
+test.describe('an unrecorded visit', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open({ time: '6:00', sites: [SAMPLE_SITES.maple] });
+    await app.setTime('7:00');
+    await app.moveTo(SAMPLE_SITES.maple);
+    await app.setTime('11:00');
     await app.leaveSites();
-  }
-  await app.setTime('2027-01-06 9:00');
-  await app.openTab('payPeriod');
+    await app.setTime('2027-01-06 9:00');
+    await app.openTab('payPeriod');
+  });
 
-  await app.pressButton(/^Add visit: Maple Remodel/);
-  // A press within the double-tap interval of the previous one is ignored.
-  await expect(async () => {
-    await app.pressButton(/^Dismiss visit: Harbor Lofts/);
-    await expect(app.getText('Unrecorded visits')).toHaveCount(0, { timeout: 3000 });
-  }).toPass();
+  test('is added with one tap', async ({ app }) => {
+    await app.pressButton(/^Add visit: Maple Remodel/);
 
-  await expectTotal(app, '4:00', '4.00');
+    await expectTotal(app, '4:00', '4.00');
+  });
+
+  test('is dismissed with one tap', async ({ app }) => {
+    await app.pressButton(/^Dismiss visit: Maple Remodel/);
+
+    await expect(app.getText('Unrecorded visits')).toHaveCount(0);
+    await expectTotal(app, '0:00', '0.00');
+  });
 });

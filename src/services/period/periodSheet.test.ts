@@ -114,3 +114,12 @@ it('has day rows and site totals that sum to the total', async () => {
   );
   await fc.assert(property, { seed: 20270104, numRuns: 30 });
 });
+
+it('lists a date whose only entry is not counted', async () => {
+  const app = await createTestApp();
+  app.addEntries(buildEntry('2027-01-05 8:00', '12:00', { status: 'unconfirmed' }));
+
+  const sheet = getPeriodSheet(app.context, { start: '2027-01-04', end: '2027-01-10' });
+
+  expect(sheet.entryDates).toEqual(['2027-01-05']);
+});
