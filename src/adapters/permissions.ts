@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ExpoLocation from 'expo-location';
 import * as ExpoNotifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -7,11 +8,27 @@ import type { Permissions } from '@/ports/permissions';
 
 import { isReminderChannelBlocked } from './notifications';
 
-const PERMISSION_REQUESTS: Record<PermissionName, () => Promise<unknown>> = {
-  foregroundLocation: () => ExpoLocation.requestForegroundPermissionsAsync(),
-  backgroundLocation: () => ExpoLocation.requestBackgroundPermissionsAsync(),
-  notifications: () =>
-    ExpoNotifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+/**
+ * iOS shows its dialog for Always once per grant of While Using. expo-location records the request
+ * only in memory, so after a restart it reports the permission as undetermined.
+ */
+const ALWAYS_REQUESTED_KEY = 'alwaysLocationRequested.v1';
+
+const PERMISSION_REQUESTS: Record<PermissionName, () => Promise<void>> = {
+  async foregroundLocation() {
+    await ExpoLocation.requestForegroundPermissionsAsync();
+    // An earlier grant was Allow Once or has been reset, so the dialog for Always can appear.
+    await AsyncStorage.removeItem(ALWAYS_REQUESTED_KEY);
+  },
+  async backgroundLocation() {
+    await ExpoLocation.requestBackgroundPermissionsAsync();
+    if (Platform.OS === 'ios') await AsyncStorage.setItem(ALWAYS_REQUESTED_KEY, 'true');
+  },
+  async notifications() {
+    await ExpoNotifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true },
+    });
+  },
 };
 
 function toPermissionState(response: { status: string; canAskAgain: boolean }): PermissionState {
@@ -19,16 +36,25 @@ function toPermissionState(response: { status: string; canAskAgain: boolean }): 
   return response.canAskAgain ? 'requestable' : 'blocked';
 }
 
+async function getBackgroundLocationState(): Promise<PermissionState> {
+  const state = toPermissionState(await ExpoLocation.getBackgroundPermissionsAsync());
+  if (state !== 'requestable') return state;
+  return (await AsyncStorage.getItem(ALWAYS_REQUESTED_KEY)) === null ? state : 'blocked';
+}
+
 async function getNotificationState(): Promise<PermissionState> {
-  const state = toPermissionState(await ExpoNotifications.getPermissionsAsync());
-  return state === 'granted' && (await isReminderChannelBlocked()) ? 'blocked' : state;
+  const response = await ExpoNotifications.getPermissionsAsync();
+  if (!response.granted) return toPermissionState(response);
+  // On Android, disabled notifications have `status` denied even when `granted` is true.
+  const isDisabled = response.status !== 'granted' || (await isReminderChannelBlocked());
+  return isDisabled ? 'blocked' : 'granted';
 }
 
 async function getStatus(): Promise<PermissionStatus> {
-  const [isLocationServiceOn, foreground, background, notifications] = await Promise.all([
+  const [isLocationServiceOn, foreground, backgroundLocation, notifications] = await Promise.all([
     ExpoLocation.hasServicesEnabledAsync(),
     ExpoLocation.getForegroundPermissionsAsync(),
-    ExpoLocation.getBackgroundPermissionsAsync(),
+    getBackgroundLocationState(),
     getNotificationState(),
   ]);
   return {
@@ -36,16 +62,14 @@ async function getStatus(): Promise<PermissionStatus> {
     isLocationPrecise:
       foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
     foregroundLocation: toPermissionState(foreground),
-    backgroundLocation: toPermissionState(background),
+    backgroundLocation,
     notifications,
   };
 }
 
 export const permissions: Permissions = {
   getStatus,
-  async request(name) {
-    await PERMISSION_REQUESTS[name]();
-  },
+  request: (name) => PERMISSION_REQUESTS[name](),
   openAppSettings: () => Linking.openSettings(),
   // iOS has no public link to Location Services.
   openLocationSettings: () =>

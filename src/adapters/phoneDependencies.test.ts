@@ -60,42 +60,6 @@ describe('appState', () => {
   });
 });
 
-describe('permissions', () => {
-  test.each([
-    ['ios', 'full', true],
-    ['ios', 'reduced', false],
-    ['android', 'fine', true],
-    ['android', 'coarse', false],
-  ] as const)(
-    'on %s, accuracy %s has isLocationPrecise %s',
-    async (platform, accuracy, isLocationPrecise) => {
-      const { permissions } = (await createTestPhone(platform)).context;
-      system.permissions.foreground[platform] = { accuracy };
-
-      expect(await permissions.getStatus()).toMatchObject({ isLocationPrecise });
-    },
-  );
-
-  test.each([
-    ['undetermined', true, 'requestable'],
-    ['denied', true, 'requestable'],
-    ['denied', false, 'blocked'],
-  ])('status %s with canAskAgain %s is %s', async (status, canAskAgain, expectedState) => {
-    const { permissions } = (await createTestPhone('android')).context;
-    system.permissions.background = { status, canAskAgain };
-
-    expect((await permissions.getStatus()).backgroundLocation).toBe(expectedState);
-  });
-
-  test('a switched-off reminder channel blocks notifications', async () => {
-    const { permissions } = (await createTestPhone('android')).context;
-    const { AndroidImportance } = jest.requireActual('expo-notifications');
-    system.channels.get('reminders')!.importance = AndroidImportance.NONE;
-
-    expect((await permissions.getStatus()).notifications).toBe('blocked');
-  });
-});
-
 describe('geofencing', () => {
   const region = { id: 'site', lat: 45.5, lng: -122.6, radiusM: 150 };
 

@@ -6,6 +6,8 @@ export const locationFunctions = {
   hasServicesEnabledAsync: async () => true,
   getForegroundPermissionsAsync: async () => system.permissions.foreground,
   getBackgroundPermissionsAsync: async () => system.permissions.background,
+  requestForegroundPermissionsAsync: async () => system.permissions.foreground,
+  requestBackgroundPermissionsAsync: async () => system.permissions.background,
   async startGeofencingAsync(taskName: string, regions: LocationRegion[]) {
     if (regions.length === 0) throw new Error('regions is empty');
     if (system.permissions.background.status !== 'granted') {

@@ -38,9 +38,12 @@ function createSystemState() {
     timeZone: 'America/Los_Angeles',
     regionCode: 'US',
     permissions: {
-      foreground: { status: 'granted', canAskAgain: true } as Record<string, unknown>,
-      background: { status: 'granted', canAskAgain: true },
-      notifications: { status: 'granted', canAskAgain: true },
+      foreground: { status: 'granted', granted: true, canAskAgain: true } as Record<
+        string,
+        unknown
+      >,
+      background: { status: 'granted', granted: true, canAskAgain: true },
+      notifications: { status: 'granted', granted: true, canAskAgain: true },
     },
     registeredTasks: new Map<string, { regions?: LocationRegion[] }>(),
     channels: new Map<string, NotificationChannelInput>(),
