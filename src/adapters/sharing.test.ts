@@ -28,6 +28,12 @@ test('shares the latest PDF under its fileName', async () => {
   expect(await getSharedFile().text()).toBe('second');
 });
 
+test('prints a PDF with textZoom 100', async () => {
+  await sharePdf('invoice');
+
+  expect(jest.mocked(printToFileAsync).mock.lastCall?.[0]).toMatchObject({ textZoom: 100 });
+});
+
 test('replaces path separators in fileName', async () => {
   await sharing.shareTextFile({ fileName: 'Lee/Ortiz.csv', mimeType: 'text/csv', text: 'a,b' });
 

@@ -6,7 +6,7 @@ import { Share } from 'react-native';
 import type { PdfFile, Sharing, TextFile } from '@/ports/sharing';
 
 const EXPORT_DIRECTORY_NAME = 'Exports';
-/** The app's own directory and those in which the print and picker libraries leave copies. */
+/** The app's own directory and those in which the print and picker libraries write copies. */
 const TEMPORARY_DIRECTORY_NAMES = [
   EXPORT_DIRECTORY_NAME,
   'Print',
@@ -34,7 +34,8 @@ async function sharePdf({ fileName, html, page }: PdfFile): Promise<void> {
   const { width, height, margin } = page;
   // Android ignores `margins` and reads the document's `@page` rule.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins });
+  // Android's default `textZoom` follows the system font scale, which would overflow the pages.
+  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   const file = prepareExportFile(fileName);
   await new File(uri).move(file, { overwrite: true });
   await shareAsync(file.uri, { mimeType: 'application/pdf' });
