@@ -16,7 +16,7 @@ export interface SiteMapProps {
 
 /** The picker is open while it is mounted. Unmount it from `onConfirm` and `onCancel`. */
 export interface DateTimePickerProps {
-  mode: 'date' | 'time' | 'dateTime';
+  mode: 'date' | 'time';
   title: string;
   initialValue: WallTime;
   maximumDate?: LocalDate;
@@ -35,6 +35,6 @@ export interface NativeViews {
   SiteMap: ComponentType<SiteMapProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   DocumentPreview: ComponentType<DocumentPreviewProps>;
-  /** Makes what the system draws, such as the keyboard and pickers, follow the app's theme. */
+  /** Applies `appearance` to system views, such as the keyboard and pickers. */
   setAppearance(appearance: Settings['appearance']): void;
 }

@@ -3,7 +3,7 @@ import { WebView } from 'react-native-webview';
 
 import type { DocumentPreviewProps } from '@/ports/nativeViews';
 
-/** The address under which iOS loads inline HTML. */
+/** The URL under which iOS loads inline HTML. */
 const DOCUMENT_URL = 'about:blank';
 
 /** Shows generated HTML that contains users' text, so it runs no script and follows no link. */

@@ -10,8 +10,6 @@ import { useTheme } from '@/theme';
 
 import { fromPickerDate, PICKER_TIME_ZONE, toPickerDate, toPickerMaximum } from './pickerTime';
 
-const NATIVE_MODES = { date: 'date', time: 'time', dateTime: 'datetime' } as const;
-
 /** Returns undefined for the phone's own locale, which also carries its 12- or 24-hour setting. */
 function getLocaleOverride({ language, device }: Localization): string | undefined {
   if (device.languageCodes[0] === language) return undefined;
@@ -46,7 +44,7 @@ export function IosDateTimePicker({
       <NativeDateTimePicker
         accessibilityLabel={title}
         display="spinner"
-        mode={NATIVE_MODES[mode]}
+        mode={mode}
         value={toPickerDate(value)}
         maximumDate={mode === 'time' ? undefined : toPickerMaximum(maximumDate)}
         timeZoneName={PICKER_TIME_ZONE}

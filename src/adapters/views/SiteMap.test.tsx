@@ -35,15 +35,22 @@ function createMap(pin: Coordinates | null, radiusM = 150) {
 }
 
 function renderReadyMap(pin: Coordinates | null) {
+  jest.clearAllMocks();
   render(createMap(pin));
   fireEvent(screen.getByTestId('map'), 'mapReady');
-  jest.clearAllMocks();
 }
 
 function tapMap() {
   fireEvent.press(screen.getByTestId('map'), { nativeEvent: { coordinate: TAPPED_COORDINATE } });
   screen.rerender(createMap(onPinChange.mock.lastCall[0]));
 }
+
+// Google Maps throws on a camera move before its first layout, which can follow onMapReady.
+test('the initial pin causes no camera move', () => {
+  renderReadyMap(PIN);
+
+  expect(animateToRegion).not.toHaveBeenCalled();
+});
 
 test('a tap moves the pin and not the camera', () => {
   renderReadyMap(PIN);

@@ -35,15 +35,15 @@ export function SiteMap({
 }: SiteMapProps): ReactElement {
   const { isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const lastGesture = useRef<{ pin: Coordinates; radiusM: number } | null>(null);
+  // A circle that needs no camera move: the one in `initialRegion`, or one placed by a gesture.
+  const visibleCircle = useRef(pin && { pin, radiusM });
   const [isMapReady, setIsMapReady] = useState(false);
 
   const centerOnPin = useEffectEvent(() => {
     if (!pin) return;
-    // Moving the camera after the user's own drag would pull the map from under their finger.
-    const gesture = lastGesture.current;
-    if (gesture?.radiusM === radiusM && isSamePin(gesture.pin, pin)) return;
-    lastGesture.current = null;
+    const circle = visibleCircle.current;
+    if (circle?.radiusM === radiusM && isSamePin(circle.pin, pin)) return;
+    visibleCircle.current = null;
     mapRef.current?.animateToRegion(getViewport(pin, radiusM), TRANSITION_MS);
   });
 
@@ -54,7 +54,7 @@ export function SiteMap({
   function movePin({ latitude, longitude }: LatLng): void {
     const newPin = { lat: latitude, lng: longitude };
     // The first pin is placed on a wide view, so the camera does zoom in on it.
-    lastGesture.current = pin ? { pin: newPin, radiusM } : null;
+    visibleCircle.current = pin ? { pin: newPin, radiusM } : null;
     onPinChange(newPin);
   }
 

@@ -12,9 +12,9 @@ const EXPECTED_WALL_TIME = { date: '2027-03-14', minuteOfDay: 150 };
 
 function createProps() {
   return {
-    mode: 'dateTime' as const,
+    mode: 'time' as const,
     title: 'Start',
-    initialValue: { date: '2027-03-15', minuteOfDay: 420 },
+    initialValue: { date: '2027-03-14', minuteOfDay: 420 },
     onConfirm: jest.fn(),
     onCancel: jest.fn(),
   };
@@ -23,10 +23,10 @@ function createProps() {
 jest.useFakeTimers();
 
 describe('IosDateTimePicker', () => {
-  function turnWheel() {
-    const wheel = screen.UNSAFE_getAllByProps({ displayIOS: 'spinner' }).at(-1)!;
+  function emitValueChange() {
+    const picker = screen.UNSAFE_getAllByProps({ displayIOS: 'spinner' }).at(-1)!;
     act(() =>
-      wheel.props.onChange({ nativeEvent: { timestamp: PICKED_DATE.getTime(), utcOffset: 0 } }),
+      picker.props.onChange({ nativeEvent: { timestamp: PICKED_DATE.getTime(), utcOffset: 0 } }),
     );
   }
 
@@ -34,7 +34,7 @@ describe('IosDateTimePicker', () => {
     const props = createProps();
     renderComponent(<IosDateTimePicker {...props} />);
 
-    turnWheel();
+    emitValueChange();
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
     await waitFor(() => expect(props.onConfirm).toHaveBeenCalledWith(EXPECTED_WALL_TIME));
@@ -44,7 +44,7 @@ describe('IosDateTimePicker', () => {
     const props = createProps();
     renderComponent(<IosDateTimePicker {...props} />);
 
-    turnWheel();
+    emitValueChange();
     fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     await waitFor(() => expect(props.onCancel).toHaveBeenCalled());
@@ -58,30 +58,32 @@ describe('AndroidDateTimePicker', () => {
 
   beforeEach(() => jest.clearAllMocks());
 
-  function answerDialog(date: Date) {
+  function confirmDialog(date: Date) {
     const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
     act(() => open.mock.lastCall?.[0].onValueChange?.(event, date));
   }
 
-  test('opens the time dialog on the picked date and confirms both', () => {
+  test('opens the dialog on initialValue in UTC', () => {
+    renderComponent(<AndroidDateTimePicker {...createProps()} />);
+
+    expect(open.mock.calls.flat()).toMatchObject([
+      { mode: 'time', timeZoneName: 'UTC', value: new Date('2027-03-14T07:00:00Z') },
+    ]);
+  });
+
+  test('confirms the picked wall time', () => {
     const props = createProps();
     renderComponent(<AndroidDateTimePicker {...props} />);
 
-    answerDialog(new Date('2027-03-14T07:00:00Z'));
-    answerDialog(PICKED_DATE);
+    confirmDialog(PICKED_DATE);
 
-    expect(open.mock.calls.flat()).toMatchObject([
-      { mode: 'date', timeZoneName: 'UTC', value: new Date('2027-03-15T07:00:00Z') },
-      { mode: 'time', timeZoneName: 'UTC', value: new Date('2027-03-14T07:00:00Z') },
-    ]);
     expect(props.onConfirm.mock.calls).toEqual([[EXPECTED_WALL_TIME]]);
   });
 
-  test('cancels when the time dialog is dismissed', () => {
+  test('cancels when the dialog is dismissed', () => {
     const props = createProps();
     renderComponent(<AndroidDateTimePicker {...props} />);
 
-    answerDialog(PICKED_DATE);
     act(() => open.mock.lastCall?.[0].onDismiss?.());
 
     expect(props.onCancel).toHaveBeenCalledTimes(1);
@@ -89,7 +91,7 @@ describe('AndroidDateTimePicker', () => {
   });
 
   test('dismisses an open dialog when it is unmounted', () => {
-    renderComponent(<AndroidDateTimePicker {...createProps()} mode="time" />);
+    renderComponent(<AndroidDateTimePicker {...createProps()} />);
 
     screen.unmount();
 
