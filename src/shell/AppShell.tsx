@@ -20,10 +20,10 @@ export interface AppShellProps {
   children: ReactNode;
 }
 
-/** Keeps the splash screen up until the app has started, and shows a way back from any failure. */
+/** Shows the splash screen during startup, and RecoveryScreen after a startup or render error. */
 export function AppShell({ loadContext, views, children }: AppShellProps): ReactElement | null {
   const areFontsLoaded = useAppFonts();
-  const { result, retry } = useStartup(loadContext);
+  const { result, retryStartup } = useStartup(loadContext);
   const isReady = areFontsLoaded && result !== null;
 
   useEffect(() => {
@@ -35,7 +35,7 @@ export function AppShell({ loadContext, views, children }: AppShellProps): React
     <GestureHandlerRootView>
       <SafeAreaProvider>
         {'error' in result ? (
-          <RecoveryScreen failure="startup" error={result.error} onRetry={retry} />
+          <RecoveryScreen failure="startup" error={result.error} onRetry={retryStartup} />
         ) : (
           <ErrorBoundary>
             <AppProviders context={result.context} views={views}>

@@ -8,7 +8,7 @@ type StartupResult = { context: AppContext } | { error: unknown };
 interface Startup {
   /** Null until the first attempt has ended. */
   result: StartupResult | null;
-  retry: () => void;
+  retryStartup: () => void;
 }
 
 export function useStartup(loadContext: LoadAppContext): Startup {
@@ -31,5 +31,5 @@ export function useStartup(loadContext: LoadAppContext): Startup {
     return () => subscription.remove();
   }, [hasFailed, startApp]);
 
-  return { result, retry: startApp };
+  return { result, retryStartup: startApp };
 }
