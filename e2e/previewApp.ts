@@ -13,9 +13,9 @@ import { parseTime } from '@test/builders';
 import { SERVER_URL } from './environment';
 
 export interface OpenOptions extends SeedData {
-  /** In the format of `parseTime`. The clock stands still until the test moves it. */
+  /** In the format of `parseTime`. The clock is frozen until the test sets it. */
   time?: string;
-  /** Overrides of a phone that has granted everything. */
+  /** Overrides of GRANTED_PERMISSIONS. */
   permissions?: Partial<PermissionStatus>;
   hasSampleData?: boolean;
 }
@@ -84,7 +84,7 @@ export class PreviewApp {
     await this.page.getByRole('tab', { name: this.t(`common.tabs.${tab}`) }).click();
   }
 
-  /** Answers the open picker. `date` is `YYYY-MM-DD` and `time` is `HH:MM`. */
+  /** Confirms the open picker. `date` is `YYYY-MM-DD` and `time` is `HH:MM`. */
   async pickDateTime({ date, time }: { date?: string; time?: string }) {
     if (date) await this.page.locator('input[type=date]').fill(date);
     if (time) await this.page.locator('input[type=time]').fill(time.padStart(5, '0'));
@@ -130,7 +130,7 @@ export class PreviewApp {
     return this.page.evaluate(() => window.previewControls.listEntries());
   }
 
-  /** Waits for the share sheet and returns what the app handed to it. */
+  /** Waits for the share sheet and returns the shared item. */
   async readSharedItem() {
     await this.getText('Share sheet').waitFor();
     return this.page.evaluate(() => window.previewControls.device.sharing.lastItem.get());

@@ -23,9 +23,9 @@ import { createMemoryStorage } from '@dev/fakes/stateCell';
 import { buildSite, parseTime, TEST_TIME_ZONE, US_LOCALE } from './builders';
 
 export interface TestAppOptions {
-  /** In the format of `parseTime`. The clock stands still until a test moves it. */
+  /** In the format of `parseTime`. The clock is frozen until a test sets it. */
   time?: string;
-  /** Overrides of a phone that has granted everything. */
+  /** Overrides of GRANTED_PERMISSIONS. */
   permissions?: Partial<PermissionStatus>;
   settings?: Partial<Settings>;
   /** By default the process starts in the background. */

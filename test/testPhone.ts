@@ -150,9 +150,9 @@ export async function createTestPhone(platform: (typeof PLATFORMS)[number]) {
     /** An action that starts the process arrives both as `initial` and as an event. */
     async tapQuickAction(action: Action) {
       if (!loadContext) system.process.initialQuickAction = action;
-      const opening = phone.setAppState('active');
+      const pendingActivation = phone.setAppState('active');
       emitEvent('onQuickAction', action);
-      await opening;
+      await pendingActivation;
     },
     async runHeadlessTask(name: string, data: unknown) {
       startProcess();

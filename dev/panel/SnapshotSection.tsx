@@ -7,7 +7,7 @@ import type { SurfaceContent, SurfaceDuration } from '@/ports/shiftSurfaces';
 import type { FakeDevice } from '../fakes/device';
 import { useCell } from '../useCell';
 
-function DurationFigure({ duration }: { duration: SurfaceDuration }): ReactElement {
+function DurationColumn({ duration }: { duration: SurfaceDuration }): ReactElement {
   return (
     <Stack flex gap="none">
       <Text variant="caption" weight="semibold" tone="secondary">
@@ -34,8 +34,8 @@ function ContentCard({ content }: { content: SurfaceContent }): ReactElement {
         <Badge label={content.statusText} tone={getStatusTone(shift)} />
       </Row>
       <Row gap="md">
-        <DurationFigure duration={content.todayTotal} />
-        {shift && <DurationFigure duration={shift.duration} />}
+        <DurationColumn duration={content.todayTotal} />
+        {shift && <DurationColumn duration={shift.duration} />}
       </Row>
       <Row gap="sm">
         {shift?.siteColor && <ColorDot color={shift.siteColor} />}
@@ -49,7 +49,7 @@ function ContentCard({ content }: { content: SurfaceContent }): ReactElement {
   );
 }
 
-/** Shows the last snapshot that the widgets, the Live Activity and the notification were given. */
+/** Shows the last snapshot that was passed to the shift surfaces. */
 export function SnapshotSection({ device }: { device: FakeDevice }): ReactElement | null {
   const snapshot = useCell(device.shiftSurfaces[0].snapshot);
   if (snapshot === null) return null;

@@ -10,7 +10,7 @@ import { loadSampleData } from '@dev/sampleData';
 
 import { billing, crewDependencies } from './phoneApp';
 
-/** The dev panel on a phone. Its handle lies in the page's right margin. */
+/** The dev panel on a phone. Its button is in the page's right margin. */
 export function PhonePanel(): ReactElement {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);

@@ -8,7 +8,7 @@ import { runExpo } from './expoCli';
 /** A string literal that Babel made from a `'widget'` function. */
 const LAYOUT_LITERAL_PATTERN = /(["'`])function\s*\(props,\s*environment\)(?:\\.|(?!\1)[^\\])*\1/gs;
 
-/** Returns the view tree that the widget extension would hand to SwiftUI. */
+/** Returns the view tree that the widget extension would pass to SwiftUI. */
 export type RenderLayout = (
   layout: string,
   props: object,

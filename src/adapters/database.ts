@@ -16,7 +16,7 @@ function createStatementCache(connection: SQLiteDatabase): Pick<SQLiteDatabase, 
 
 export function openDatabase(): Database {
   const connection = openDatabaseSync(DATABASE_FILE_NAME);
-  // FULL makes each commit durable, so that a dead battery cannot undo a clock action.
+  // FULL makes each commit durable, so that a power loss cannot roll back a clock action.
   connection.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   return drizzle(createStatementCache(connection) as SQLiteDatabase);
 }

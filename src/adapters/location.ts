@@ -6,7 +6,7 @@ import type { Location } from '@/ports/location';
 import { withTimeout } from '@/utils/timeout';
 
 const PRECISE_FIX_TIMEOUT_MS = 20 * SECOND_MS;
-/** Leaves most of the 10 seconds that iOS gives a background task. */
+/** Well below the 10-second limit of an iOS background task. */
 const COARSE_FIX_TIMEOUT_MS = 4 * SECOND_MS;
 const MAX_RECENT_AGE_MS = 5 * MINUTE_MS;
 

@@ -32,7 +32,7 @@ async function dispatchResponse(
   }
   const action = BUTTON_ACTIONS.find((name) => name === actionIdentifier);
   if (!action) return;
-  // Android leaves a notification in the shade after a tap on one of its buttons.
+  // Android does not dismiss a notification after a tap on one of its buttons.
   await Promise.all([
     ExpoNotifications.dismissNotificationAsync(notificationId).catch((error: unknown) =>
       logError(`Dismissing notification ${notificationId} failed`, error),

@@ -17,7 +17,7 @@ const FOREIGN_ID_PREFIX = 'expo-notifications://foreign_notifications';
 /** iOS rejects a date trigger that is less than a second away, and Android drops a past one. */
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 
-/** On Android the user can switch off one channel while the permission stays granted. */
+/** On Android the user can disable one channel while the permission stays granted. */
 export async function isReminderChannelBlocked(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
   const channel = await ExpoNotifications.getNotificationChannelAsync(REMINDER_CHANNEL_ID);

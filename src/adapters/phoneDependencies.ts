@@ -21,7 +21,7 @@ import { createShiftSurfaces } from './surfaces/shiftSurfaces';
 import { cacheSystemSetting } from './systemSettingCache';
 
 export async function createPhoneDependencies(): Promise<AppDependencies> {
-  // Opened first, so that a failure leaves no listener behind for the next attempt.
+  // Opened first, so that a failed attempt leaks no listener.
   const db = openDatabase();
   const appState = createAppState();
   return {

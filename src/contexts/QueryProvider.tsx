@@ -9,12 +9,12 @@ export const LOCAL_QUERY_KEY = 'local';
 function createQueryClient(): QueryClient {
   const client = new QueryClient({
     defaultOptions: {
-      // Local work must not pause offline, and a failed request should show its Retry at once.
+      // Local queries must not pause offline, and a failed request should show its Retry at once.
       queries: { networkMode: 'always', retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  // Without a cache after unmount, a form can never open with outdated values.
+  // Without a cache after unmount, a form can never open with stale values.
   client.setQueryDefaults([LOCAL_QUERY_KEY], {
     staleTime: Infinity,
     gcTime: 0,

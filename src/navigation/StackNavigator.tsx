@@ -63,7 +63,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Rates" component={RatesScreen} />
         <Stack.Screen name="OvertimeRules" component={OvertimeRulesScreen} />
         <Stack.Screen name="Branding" component={BrandingScreen} />
-        {/* A full-screen back swipe would compete with dragging across a chart. */}
+        {/* A full-screen back swipe would conflict with the charts' pan gesture. */}
         <Stack.Screen
           name="Statistics"
           component={StatisticsScreen}

@@ -15,7 +15,7 @@ import type { Permissions } from './permissions';
 import type { Sharing } from './sharing';
 import type { ShiftSurface } from './shiftSurfaces';
 
-/** Everything outside the app's own code. An entry point supplies it. */
+/** The implementations of all ports, injected by an entry point. */
 export interface AppDependencies extends CrewDependencies {
   db: Database;
   storage: KeyValueStorage;

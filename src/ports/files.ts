@@ -6,7 +6,7 @@ export interface PickedFile {
 }
 
 export interface PickedImage {
-  /** A local address that an `Image` can show. */
+  /** A local URI that an `Image` can show. */
   uri: string;
   mimeType: 'image/png' | 'image/jpeg';
   base64: string;

@@ -5,6 +5,6 @@ export interface Permissions {
   /** Shows the system dialog, if the system still offers it, and resolves when it closes. */
   request(name: PermissionName): Promise<void>;
   openAppSettings(): Promise<void>;
-  /** Takes the user as close to the phone-wide location switch as the system allows. */
+  /** Opens the system location settings on Android, and the app's settings on iOS. */
   openLocationSettings(): Promise<void>;
 }

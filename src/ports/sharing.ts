@@ -18,7 +18,7 @@ export interface PdfFile {
 }
 
 /**
- * Hands content to other apps. Each promise resolves when the share sheet closes: the system does
+ * Shares content with other apps. Each promise resolves when the share sheet closes: the system does
  * not report whether the user sent the content or cancelled.
  */
 export interface Sharing {

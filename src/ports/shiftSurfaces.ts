@@ -1,16 +1,16 @@
 import type { Timestamp } from '@/domain/dates';
 
-/** What a tap on any surface opens. A URL only navigates: it never records time. */
+/** The URL that every surface opens. A URL only navigates: it never records time. */
 export const TODAY_URL = 'jobsitetimesheet://today';
 
 export interface SurfaceDuration {
   label: string;
   /**
-   * `h:mm` at the content's `validFrom`. While `timerStart` is set it is out of date a minute
+   * `h:mm` at the content's `validFrom`. While `timerStart` is set it is stale a minute
    * later, so a surface shows either a native timer or this text together with `asOfText`.
    */
   text: string;
-  /** While the duration grows, the instant at which a timer would have read zero. */
+  /** The instant from which a native timer counts up, or null while the duration is constant. */
   timerStart: Timestamp | null;
 }
 
@@ -20,7 +20,7 @@ export interface SurfaceShift {
   /** Null for a shift without a site. */
   siteColor: string | null;
   isOnBreak: boolean;
-  /** The worked time, which stands still during an unpaid break. */
+  /** The worked time, which is paused during an unpaid break. */
   duration: SurfaceDuration;
 }
 
@@ -30,7 +30,7 @@ export interface SurfaceContent {
   shift: SurfaceShift | null;
   /** Includes the running shift only on the day that it started. */
   todayTotal: SurfaceDuration;
-  /** A widget's large figure: `todayTotal`, or the duration of a shift from an earlier day. */
+  /** A widget's main value: `todayTotal`, or the duration of a shift from an earlier day. */
   primaryDuration: SurfaceDuration;
   /** `On the clock`, `On break` or `Off the clock` */
   statusText: string;
@@ -42,7 +42,7 @@ export interface SurfaceContent {
   asOfText: string;
 }
 
-/** Everything that is shown outside the app, already translated and formatted. */
+/** The input of every surface, translated and formatted. */
 export interface ShiftSnapshot {
   current: SurfaceContent;
   /** Replaces `current` at the next midnight, unless a newer snapshot arrives first. */
@@ -50,7 +50,7 @@ export interface ShiftSnapshot {
   labels: { clockIn: string; clockOut: string; channelName: string; timerExpired: string };
 }
 
-/** A place outside the app that shows the shift: a widget, the Live Activity, quick actions. */
+/** A system view that shows the shift: a widget, the Live Activity, quick actions. */
 export interface ShiftSurface {
   name: string;
   update(snapshot: ShiftSnapshot): Promise<void>;

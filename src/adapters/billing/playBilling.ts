@@ -29,7 +29,7 @@ function getTrial({ pricingPhases: [firstPhase] }: PlayOffer): Trial | null {
   return parseTrial(firstPhase.billingPeriod, firstPhase.billingCycleCount);
 }
 
-/** Selects what the paywall can describe: a free trial, or else the base plan. */
+/** Selects an offer type that the paywall supports: a free trial, or else the base plan. */
 function selectOffer(products: PlayProduct[], productId: string): PlayOffer | undefined {
   const offers = products.find((product) => product.productId === productId)?.offers ?? [];
   return offers.find(getTrial) ?? offers.find((offer) => offer.pricingPhases.length === 1);

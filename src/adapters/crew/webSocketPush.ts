@@ -12,7 +12,7 @@ export function createWebSocketPush(apiBaseUrl: string): Push {
   const messages = createEmitter<PushMessage>();
 
   function register(token: string): Unsubscribe {
-    // The token travels in a message because proxies log URLs.
+    // The token is sent in a message because proxies log URLs.
     const authentication: AuthenticateMessage = { type: 'authenticate', token };
     let socket: WebSocket;
     let retryCount = 0;

@@ -6,7 +6,7 @@ import { fontFamilies, radius, spacing, type Theme } from '@/theme';
 
 import { getSurfacePalette, type SurfacePalette } from './surfacePalette';
 
-/** From this width the shift stands beside the figure instead of below it. */
+/** From this width, the duration and the status are laid out in a row instead of a column. */
 const TWO_COLUMN_MIN_WIDTH_DP = 260;
 const REGULAR_MIN_HEIGHT_DP = 170;
 
@@ -18,7 +18,7 @@ interface SectionProps {
 
 // The library draws these components into a bitmap of fixed size by calling them as plain
 // functions. They cannot use hooks, fragments or the system's text size.
-function Line({ text, ...style }: TextWidgetStyle & { text: string }): ReactElement {
+function TextLine({ text, ...style }: TextWidgetStyle & { text: string }): ReactElement {
   return (
     <TextWidget
       text={text}
@@ -30,42 +30,42 @@ function Line({ text, ...style }: TextWidgetStyle & { text: string }): ReactElem
   );
 }
 
-/** A bitmap cannot tick, so a figure that is growing states the time at which it was drawn. */
-function getFigureCaption({ primaryDuration, asOfText, detailText }: SurfaceContent): string {
+/** A bitmap has no timer, so a running duration is captioned with its render time. */
+function getDurationCaption({ primaryDuration, asOfText, detailText }: SurfaceContent): string {
   return primaryDuration.timerStart === null ? detailText : asOfText;
 }
 
 /** Names the date rather than "Today", because Android may redraw long after midnight. */
-function getFigureLabel({ primaryDuration, todayTotal, dateText }: SurfaceContent): string {
+function getDurationLabel({ primaryDuration, todayTotal, dateText }: SurfaceContent): string {
   return primaryDuration.label === todayTotal.label ? dateText : primaryDuration.label;
 }
 
-function Figure({ content, palette, isCompact }: SectionProps): ReactElement {
+function DurationSection({ content, palette, isCompact }: SectionProps): ReactElement {
   return (
     <FlexWidget>
-      <Line
-        text={getFigureLabel(content)}
+      <TextLine
+        text={getDurationLabel(content)}
         color={palette.secondaryText}
         fontFamily={fontFamilies.semibold}
         fontSize={13}
       />
-      <Line
+      <TextLine
         text={content.primaryDuration.text}
         color={palette.text}
         fontFamily={fontFamilies.bold}
         fontSize={isCompact ? 26 : 38}
       />
-      <Line text={getFigureCaption(content)} color={palette.secondaryText} />
+      <TextLine text={getDurationCaption(content)} color={palette.secondaryText} />
     </FlexWidget>
   );
 }
 
-function Status({ content, palette, isCompact }: SectionProps): ReactElement {
+function StatusSection({ content, palette, isCompact }: SectionProps): ReactElement {
   const { shift, statusText } = content;
   return (
     <FlexWidget style={{ flexGap: spacing.xs }}>
       {(shift === null || !isCompact) && (
-        <Line
+        <TextLine
           text={statusText}
           color={palette.status}
           fontFamily={fontFamilies.semibold}
@@ -80,7 +80,7 @@ function Status({ content, palette, isCompact }: SectionProps): ReactElement {
           <FlexWidget
             style={{ width: 8, height: 8, borderRadius: 4, backgroundColor: palette.site }}
           />
-          <Line
+          <TextLine
             text={shift.siteName}
             color={palette.text}
             fontFamily={fontFamilies.semibold}
@@ -94,7 +94,7 @@ function Status({ content, palette, isCompact }: SectionProps): ReactElement {
 
 function getAccessibilityLabel(content: SurfaceContent): string {
   const { primaryDuration, statusText, shift } = content;
-  const figure = [getFigureLabel(content), primaryDuration.text, getFigureCaption(content)];
+  const figure = [getDurationLabel(content), primaryDuration.text, getDurationCaption(content)];
   return [...figure, statusText, ...(shift ? [shift.siteName] : [])].join(', ');
 }
 
@@ -136,8 +136,8 @@ export function AndroidWidgetLayout({
         },
       }}
     >
-      <Figure {...section} />
-      <Status {...section} />
+      <DurationSection {...section} />
+      <StatusSection {...section} />
     </FlexWidget>
   );
 }

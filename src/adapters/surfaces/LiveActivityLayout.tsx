@@ -112,7 +112,7 @@ export function LiveActivityLayout(
     ),
     minimal: renderSymbol(15),
     compactLeading: renderSymbol(15),
-    // A timer claims all the width that it is offered, which would stretch the island.
+    // A timer fills the proposed width, which would widen the Dynamic Island.
     compactTrailing: renderDuration([
       font({ size: 14, weight: 'semibold' }),
       foregroundStyle(statusColor),

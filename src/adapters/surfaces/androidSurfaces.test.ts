@@ -93,7 +93,7 @@ describe('the ongoing notification', () => {
     expect(phone.listEntries().at(-1)?.end).toBeNull();
   });
 
-  test('returns in the foreground after it was swiped away', async () => {
+  test('is reposted in the foreground after a dismissal', async () => {
     await phone.setAppState('background');
     system.presentedNotifications.clear();
 
@@ -116,7 +116,7 @@ describe('the widget', () => {
     await phone.runHeadlessTask('RNWidgetBackgroundTask', data);
   }
 
-  test('states the time at which a growing total was drawn', async () => {
+  test('shows the render time of a running total', async () => {
     await runPeriodicUpdate('10:26');
 
     expect(listWidgetTexts()).toEqual([

@@ -14,7 +14,7 @@ import { getSurfacePalette, type SurfacePalette } from './surfacePalette';
  */
 interface DurationProps {
   label: string;
-  /** Absent while the duration grows, so that the props stay equal from minute to minute. */
+  /** Absent while `timerStart` is set, so that the props stay equal from minute to minute. */
   text?: string;
   timerStart?: number;
 }

@@ -101,7 +101,7 @@ describe('the Live Activity', () => {
     expect(system.activities).toMatchObject([{ staleDate: new Date(parseTime('19:58')) }]);
   });
 
-  test('is skipped without an error when the user has switched it off', async () => {
+  test('is skipped without an error when the user has disabled it', async () => {
     await phone.setAppState('killed');
     Object.assign(system, { activities: [], areActivitiesEnabled: false });
     await phone.setAppState('active');

@@ -11,7 +11,7 @@ import { IosWidgetLayout } from './IosWidgetLayout';
 /** Matches the widget's `name` in the app config. */
 const WIDGET_NAME = 'TodayWidget';
 const STORAGE_KEY = 'widgetTimeline.v1';
-/** iOS keeps reloading a timeline that has ended, which would use up the reload budget. */
+/** iOS keeps reloading a timeline that has ended, which would exhaust the reload budget. */
 const TIMELINE_LENGTH_MS = 30 * DAY_MS;
 
 export function createIosWidget(appState: AppState): ShiftSurface {

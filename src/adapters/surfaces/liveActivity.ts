@@ -10,7 +10,7 @@ import { LiveActivityLayout } from './LiveActivityLayout';
 
 const ACTIVITY_NAME = 'ShiftActivity';
 const STORAGE_KEY = 'liveActivityStartedAt.v1';
-/** iOS ends an activity after 8 hours. Just before, the layout is told to remove its timer. */
+/** iOS ends an activity after 8 hours. It is marked stale just before, which hides its timer. */
 const STALE_AFTER_MS = 8 * HOUR_MS - 2 * MINUTE_MS;
 /** An older activity is replaced while the app is open, which restarts the 8 hours. */
 const RENEW_AFTER_MS = HOUR_MS;
@@ -20,7 +20,7 @@ async function endActivities(activities: LiveActivity<LiveActivityProps>[]): Pro
   await Promise.all(activities.map((activity) => activity.end('immediate')));
 }
 
-/** Switching Live Activities off in Settings is the user's choice, not a failure. */
+/** The user can disable Live Activities in Settings, so this error is expected. */
 function isDisabledError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === DISABLED_ERROR_CODE;
 }

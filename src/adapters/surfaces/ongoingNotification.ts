@@ -6,7 +6,7 @@ import type { ShiftSnapshot, ShiftSurface, SurfaceContent } from '@/ports/shiftS
 export const CLOCK_OUT_ACTION = 'clockOut';
 const CHANNEL_ID = 'runningShift';
 const CATEGORY_ID = 'runningShift';
-/** The identifier names the entry, so that a leftover notification cannot end a later shift. */
+/** The identifier contains `entryId`, so that a stale notification cannot end a later shift. */
 const ID_PREFIX = 'runningShift.';
 
 /** Returns the entry of an ongoing notification, or null for any other notification. */
@@ -14,7 +14,7 @@ export function parseOngoingEntryId(notificationId: string): string | null {
   return notificationId.startsWith(ID_PREFIX) ? notificationId.slice(ID_PREFIX.length) : null;
 }
 
-// The notification cannot tick, so it shows the start time and no duration.
+// The notification has no timer, so it shows the start time and no duration.
 function createRequest({
   shift,
   statusText,
@@ -40,7 +40,7 @@ function createRequest({
 async function registerLabels(labels: ShiftSnapshot['labels']): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: labels.channelName,
-    // Android hides LOW channels from the Lock Screen by default, so this one is DEFAULT but mute.
+    // Android hides LOW channels from the Lock Screen by default, so this one is DEFAULT and silent.
     importance: ExpoNotifications.AndroidImportance.DEFAULT,
     sound: null,
     enableVibrate: false,
@@ -71,7 +71,7 @@ export function createOngoingNotification(appState: AppState): ShiftSurface {
     async update({ current, labels }) {
       const request = createRequest(current);
       const json = JSON.stringify([request, labels]);
-      // Since Android 14 the user can swipe it away, so the foreground always posts it again.
+      // Since Android 14 the user can dismiss it, so every foreground update reposts it.
       if (json === postedJson && !appState.isForeground()) return;
       await dismissOtherShifts(request?.identifier);
       if (request) {

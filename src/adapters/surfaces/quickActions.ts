@@ -15,7 +15,7 @@ function listIosActions({ current: { shift }, labels }: ShiftSnapshot): QuickAct
   ];
 }
 
-/** Android's list cannot follow a shift that starts in the background, so it offers both. */
+/** Android cannot update the list from the background, so it always contains both actions. */
 function listAndroidActions({ labels }: ShiftSnapshot): QuickActions.Action[] {
   return [
     { id: 'clockIn', title: labels.clockIn, icon: 'shortcut_clock_in' },

@@ -27,11 +27,11 @@ function createDuration(
   at: Timestamp,
 ): SurfaceDuration {
   const totalMs = countedMinutes * MINUTE_MS + (runningEntry ? getWorkedMs(runningEntry, at) : 0);
-  const isGrowing = runningEntry !== null && !findOpenBreak(runningEntry)?.unpaid;
+  const isTimerRunning = runningEntry !== null && !findOpenBreak(runningEntry)?.unpaid;
   return {
     label,
     text: formatDuration(Math.floor(totalMs / MINUTE_MS)),
-    timerStart: isGrowing ? at - totalMs : null,
+    timerStart: isTimerRunning ? at - totalMs : null,
   };
 }
 
@@ -50,7 +50,7 @@ function formatShiftDetail(entry: TimeEntry, time: ZonedTime, localization: Loca
   });
 }
 
-/** Describes `data` as it stands at `time`, provided that nothing is recorded until then. */
+/** Returns the content at `time`, assuming that `data` does not change before then. */
 function createSurfaceContent(
   { countedEntries, runningEntry }: SurfaceData,
   time: ZonedTime,

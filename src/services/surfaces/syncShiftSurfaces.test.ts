@@ -35,7 +35,7 @@ describe('the snapshot', () => {
     });
   });
 
-  test('leaves out unconfirmed entries', async () => {
+  test('excludes unconfirmed entries', async () => {
     const entry = buildEntry('6:00', '8:00', { status: 'unconfirmed' });
     const { current } = await createSnapshot({ time: '10:00' }, entry);
 

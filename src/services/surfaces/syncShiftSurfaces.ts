@@ -9,7 +9,7 @@ import { getShiftSnapshot } from './shiftSnapshot';
 /** Keeps an `update` that never settles from blocking a background task or later updates. */
 export const SURFACE_TIMEOUT_MS = 3 * SECOND_MS;
 
-/** Gives one snapshot to every surface. Each has its own queue, so none can delay another. */
+/** Passes one snapshot to every surface. Each has its own queue, so none can delay another. */
 export async function syncShiftSurfaces(context: AppContext): Promise<void> {
   let snapshot: ShiftSnapshot | undefined;
   await Promise.all(
