@@ -84,7 +84,9 @@ function createEntries(entryCount: number, fillPattern?: string) {
   });
   const countedEntries = selectCountedEntries(entries, SETTINGS).map((entry) => ({
     ...entry,
-    site: SITES.find((site) => site.id === entry.siteId)!,
+    site: fillPattern
+      ? buildSite({ name: fillText('W', MAX_NAME_LENGTH) })
+      : SITES.find((site) => site.id === entry.siteId)!,
   }));
   return priceEntries(countedEntries, toPayRule(SETTINGS));
 }

@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
 
-import { buildEntry, buildSite } from '@test/builders';
+import { buildEntry, buildSite, parseTime } from '@test/builders';
 
 import {
   chooseCurrentPeriod,
@@ -10,6 +10,7 @@ import {
   openExport,
   pressExport,
   shareDocument,
+  shareInvoice,
 } from './documents';
 import { expect, test } from './fixtures';
 import { pressRow } from './pro';
@@ -103,6 +104,19 @@ test('a shared invoice sets the dates, number and details of the next one', asyn
   await expect(app.getText('Discard your changes?')).toBeVisible();
 });
 
+test('correcting an invoice after a shortened entry replaces it', async ({ app }) => {
+  await openExport(app, 'invoice', DATA);
+  await shareInvoice(app);
+  const changes = { end: parseTime('15:00'), updatedAt: parseTime('2027-01-08 7:00') };
+  await app.seedData({ entries: [{ ...DATA.entries[0]!, ...changes }] });
+
+  await app.pressButton('Correct that invoice');
+  await shareInvoice(app);
+
+  await pressRow(app, 'Past invoices');
+  await expect(app.getButton(/^INV-/)).toHaveText([/INV-0001.*\$240\.00/s]);
+});
+
 test('a site without a rate blocks the invoice until it has one', async ({ app, page }) => {
   await openExport(app, 'invoice', { ...DATA, settings: {} });
   await expect(app.getButton('Continue')).toBeDisabled();
@@ -118,11 +132,7 @@ test('a site without a rate blocks the invoice until it has one', async ({ app, 
 test('removing an invoice frees its entries and its number', async ({ app, page }) => {
   await openExport(app, 'invoice', DATA);
   await chooseCurrentPeriod(app);
-  await app.pressButton('Continue');
-  await app.pressButton('Preview');
-  await shareDocument(app, 'invoice');
-  await app.pressButton('Back');
-  await app.pressButton('Back');
+  await shareInvoice(app);
   await expect(app.getText('INV-0001 covers Jan 4 – 8.')).toBeVisible();
   await expect(app.getButton('Continue')).toBeDisabled();
 

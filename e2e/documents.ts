@@ -34,6 +34,15 @@ export async function shareDocument(app: PreviewApp, format: DocumentFormat) {
   return item;
 }
 
+/** Shares an invoice with the prefilled details, and returns to the Export screen. */
+export async function shareInvoice(app: PreviewApp) {
+  await app.pressButton(app.t('documents.options.continue'));
+  await app.pressButton(app.t('documents.preview.title'));
+  await shareDocument(app, 'invoice');
+  await app.pressButton(app.t('common.back'));
+  await app.pressButton(app.t('common.back'));
+}
+
 export async function chooseLogo(app: PreviewApp, path: string) {
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressButton(app.t('branding.addLogo'));

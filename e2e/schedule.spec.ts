@@ -1,6 +1,6 @@
 import { pickChipValue } from './entryEditor';
 import { expect, test } from './fixtures';
-import { draftWorkweek, openPlannedShift, openSchedule, WEDNESDAY_SHIFT } from './insights';
+import { draftWorkweek, openPlannedShift, openSchedule, WEDNESDAY_SHIFT } from './schedule';
 
 test('a planned week shows on Today and raises a reminder', async ({ app }) => {
   await openSchedule(app);

@@ -2,7 +2,7 @@ import { SAMPLE_SITES } from '@dev/sampleData';
 import { buildEntry } from '@test/builders';
 
 import { expect, test } from './fixtures';
-import { getHoursChart, openStatistics, selectYear } from './insights';
+import { getHoursChart, openStatistics, selectYear } from './statistics';
 
 const { maple, harbor } = SAMPLE_SITES;
 const HISTORY = {

@@ -2,13 +2,7 @@ import type { DocumentFormat } from '@/domain/documents/documentRequest';
 import type { MessageKey } from '@/locales/translate';
 import { buildEntry, buildSite, parseTime, TEST_DATE } from '@test/builders';
 
-import {
-  chooseCurrentPeriod,
-  chooseLogo,
-  LOGO_PATH,
-  openExport,
-  shareDocument,
-} from '../documents';
+import { chooseCurrentPeriod, chooseLogo, LOGO_PATH, openExport, shareInvoice } from '../documents';
 import type { OpenOptions, PreviewApp } from '../previewApp';
 import { grantPro, pressRow } from '../pro';
 import { pressSettingsRow } from '../settings';
@@ -51,10 +45,8 @@ async function openPreview(app: PreviewApp, format: DocumentFormat) {
 }
 
 async function recordInvoice(app: PreviewApp) {
-  await openPreview(app, 'invoice');
-  await shareDocument(app, 'invoice');
-  await app.pressButton(app.t('common.back'));
-  await app.pressButton(app.t('common.back'));
+  await openExport(app, 'invoice', SAMPLE_DATA);
+  await shareInvoice(app);
 }
 
 async function openBranding(app: PreviewApp, data?: OpenOptions) {
@@ -96,6 +88,13 @@ export const documentsScenes: Scenes = {
     await recordInvoice(app);
     await chooseCurrentPeriod(app);
     await app.getText(app.t('documents.invoice.replace', { number: 'INV-0001' })).waitFor();
+  },
+  async 'invoice-revision'(app) {
+    await recordInvoice(app);
+    await chooseCurrentPeriod(app);
+    const name = app.t('documents.invoice.replace', { number: 'INV-0001' });
+    await app.page.getByRole('switch', { name }).click();
+    await waitForMessage(app, 'documents.pdf.subtotal');
   },
   async 'invoice-changed-entries'(app) {
     await recordInvoice(app);

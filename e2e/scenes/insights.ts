@@ -6,16 +6,9 @@ import { buildPlannedShift } from '@test/plannedShifts';
 
 import type { Scenes } from './scene';
 import { pickChipValue } from '../entryEditor';
-import {
-  draftWorkweek,
-  getHoursChart,
-  openPlannedShift,
-  openSchedule,
-  openStatistics,
-  selectYear,
-  WEDNESDAY_SHIFT,
-} from '../insights';
 import { pressRow } from '../pro';
+import { draftWorkweek, openPlannedShift, openSchedule, WEDNESDAY_SHIFT } from '../schedule';
+import { getHoursChart, openStatistics, selectYear } from '../statistics';
 
 const { maple, harbor, cedar } = SAMPLE_SITES;
 const longNameSite = buildSite({

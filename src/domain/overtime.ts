@@ -45,7 +45,7 @@ export function expandToWorkweeks(range: DateRange, workweekStartDay: number): D
 }
 
 /** Converts a threshold to the nearest whole minute, so that overtime is whole minutes too. */
-export function toThresholdMinutes(hours: number): number {
+function toThresholdMinutes(hours: number): number {
   return Math.round(hours * 60);
 }
 

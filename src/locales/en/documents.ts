@@ -47,7 +47,7 @@ export const documents = {
     open: 'Open %{number}',
     replace: 'Replace %{number}',
     replaceOff: 'Already billed and left out: %{duration}',
-    replaceOn: 'Moves to the new version: %{duration}',
+    replaceOn: 'Billed on the corrected invoice: %{duration}',
     earlierTitle: "Earlier hours aren't on an invoice",
     earlierBody: '%{duration} for this client, starting %{date}.',
     includeEarlier: 'Include them',

@@ -49,7 +49,7 @@ export const documents: Messages['documents'] = {
     open: 'Abrir %{number}',
     replace: 'Reemplazar %{number}',
     replaceOff: 'Ya se cobró y no se incluye: %{duration}',
-    replaceOn: 'Pasa a la nueva versión: %{duration}',
+    replaceOn: 'Se cobra en la factura corregida: %{duration}',
     earlierTitle: 'Hay horas anteriores sin facturar',
     earlierBody: '%{duration} de este cliente, desde el %{date}.',
     includeEarlier: 'Incluirlas',

@@ -26,6 +26,8 @@ export function InvoiceSelection({ options, onChange }: InvoiceSelectionProps): 
   const plan = useInvoicePlan(options);
   const { siteTotals, overlaps, earlierTime, invoiceChange } = plan;
   const { range, excludedSiteIds } = options;
+  const isEmpty =
+    siteTotals.length === 0 && !earlierTime && overlaps.every(({ minutes }) => minutes === 0);
   return (
     <>
       <MissingRateBanners siteTotals={plan.unratedSites} />
@@ -38,7 +40,7 @@ export function InvoiceSelection({ options, onChange }: InvoiceSelectionProps): 
           onChange={onChange}
         />
       )}
-      {siteTotals.length === 0 && overlaps.every(({ minutes }) => minutes === 0) && (
+      {isEmpty && (
         <Banner
           icon="calendar-clear"
           title={t('documents.invoice.emptyTitle')}

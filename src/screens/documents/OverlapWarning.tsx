@@ -57,7 +57,7 @@ export function OverlapWarning({
     .filter((invoice) => !isRevised(invoice));
   const revisableOverlaps = overlaps.filter(
     ({ invoice, isRevisable }, index) =>
-      isRevised(invoice) || (isRevisable && index < MAX_LISTED_INVOICES),
+      isRevisable && (index < MAX_LISTED_INVOICES || isRevised(invoice)),
   );
 
   // The range grows to the invoice's own, so that the revision drops none of its entries.

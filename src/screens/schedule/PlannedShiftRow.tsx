@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Stack, Text } from '@/components';
-import { PressableRow } from '@/components/lists/PressableRow';
+import { Icon, PressableRow, Row, Stack, Text } from '@/components';
 import { toLocalDate } from '@/domain/dates';
 import { formatDuration } from '@/domain/duration';
 import type { CalendarShift } from '@/domain/schedule/calendarShift';

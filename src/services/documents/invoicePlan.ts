@@ -27,7 +27,7 @@ export interface ClientOption {
 
 export interface InvoiceOptions extends ExportOptions {
   clientName: string;
-  /** The recorded invoice to replace. The entries of every other invoice are left out. */
+  /** The recorded invoice to replace. Ignored unless it has one of the selected entries. */
   revisedInvoiceId: string | null;
 }
 
@@ -49,13 +49,15 @@ export interface InvoicePlan extends ExportSummary, BillingDiscrepancies {
   overlaps: InvoiceOverlap[];
 }
 
-/** Lists the clients, those with the most minutes in `range` first. */
+/** Lists the clients, those with the most uninvoiced minutes in `range` first. */
 export function listClientOptions(context: AppContext, range: DateRange): ClientOption[] {
-  const invoicesByClient = groupInvoicesByClient(context, listInvoices(context));
+  const invoices = listInvoices(context);
+  const invoicesByClient = groupInvoicesByClient(context, invoices);
   const today = getToday(context.clock);
-  const entriesByClient = groupBy(listPricedEntries(context, range), (entry) =>
-    getClientKey(entry.site?.clientName ?? ''),
-  );
+  const entries = listPricedEntries(context, range, {
+    invoicedEntryIds: collectEntryIds(invoices),
+  });
+  const entriesByClient = groupBy(entries, (entry) => getClientKey(entry.site?.clientName ?? ''));
   const getMinutes = (name: string): number =>
     sumMinutes(entriesByClient.get(getClientKey(name)) ?? []);
   return listClientNames(context)
@@ -106,7 +108,11 @@ export function getInvoicePlan(context: AppContext, options: InvoiceOptions): In
   const clientKey = getClientKey(clientName);
   const invoices = listInvoices(context);
   const clientInvoices = groupInvoicesByClient(context, invoices).get(clientKey) ?? [];
-  const isRetained = (invoice: Invoice): boolean => invoice.id !== revisedInvoiceId;
+  const overlaps = listOverlaps(context, options, invoices, clientInvoices);
+  const revision = overlaps.find(
+    ({ invoice, isRevisable }) => isRevisable && invoice.id === revisedInvoiceId,
+  );
+  const isRetained = (invoice: Invoice): boolean => invoice !== revision?.invoice;
   // Other clients' invoices count too, because an entry can move to another client's site.
   const invoicedEntryIds = collectEntryIds(invoices.filter(isRetained));
   const invoicedRegularTime = clientInvoices
@@ -146,7 +152,7 @@ export function getInvoicePlan(context: AppContext, options: InvoiceOptions): In
       hasUncountedTime(uncountedTime) || unassignedEntries.length > 0 || earlierTime !== null,
     unratedSites: calculatePeriodTotals(range, unratedEntries).siteTotals,
     unassignedSites: calculatePeriodTotals(range, unassignedEntries).siteTotals,
-    overlaps: listOverlaps(context, options, invoices, clientInvoices),
+    overlaps,
     earlierTime,
     invoiceChange: invoiceChange && isRetained(invoiceChange.invoice) ? invoiceChange : null,
   };

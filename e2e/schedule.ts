@@ -9,21 +9,6 @@ const { maple, harbor, cedar } = SAMPLE_SITES;
 export const SCHEDULE_SITES = [maple, harbor, cedar];
 export const WEDNESDAY_SHIFT = buildPlannedShift(harbor.id, '2027-01-13 7:00', '15:30');
 
-export async function openStatistics(app: PreviewApp, options: OpenOptions = {}) {
-  await app.open(options);
-  await grantPro(app);
-  await app.pressButton(app.t('statistics.title'));
-  await app.page.getByRole('radiogroup', { name: app.t('statistics.range.label') }).waitFor();
-}
-
-export function selectYear(app: PreviewApp) {
-  return app.page.getByRole('radio', { name: app.t('statistics.range.year') }).click();
-}
-
-export function getHoursChart(app: PreviewApp) {
-  return app.page.getByRole('slider', { name: app.t('statistics.hours.title') });
-}
-
 export async function openSchedule(app: PreviewApp, options: OpenOptions = {}) {
   await app.open({ sites: SCHEDULE_SITES, ...options });
   await grantPro(app);
