@@ -6,7 +6,7 @@ import { grantPro, pressRow } from './pro';
 
 const { maple, harbor, cedar } = SAMPLE_SITES;
 
-export const SCHEDULE_SITES = [maple, harbor, cedar];
+const SCHEDULE_SITES = [maple, harbor, cedar];
 export const WEDNESDAY_SHIFT = buildPlannedShift(harbor.id, '2027-01-13 7:00', '15:30');
 
 export async function openSchedule(app: PreviewApp, options: OpenOptions = {}) {
