@@ -269,6 +269,19 @@ test('Clock Out after 24 hours asks for the end', async ({ app }) => {
     .toMatchObject([buildExpectedEntry(null, '2027-01-06 7:00', '2027-01-06 15:15')]);
 });
 
+test('a shift of over 12 hours without detection can be ended earlier', async ({ app }) => {
+  await openWithSites(app, { permissions: { foregroundLocation: 'blocked' } });
+  await seedShift(app);
+  await setClock(app, '21:00');
+
+  await app.pressButton('I finished earlier');
+  await app.pressButton(/^Clock out at 3:02/);
+
+  await expect
+    .poll(() => app.listEntries())
+    .toMatchObject([buildExpectedEntry(MAPLE, '7:02', '15:02')]);
+});
+
 test('Clock Out in the minute of Clock In offers to discard the entry', async ({ app }) => {
   await openWithSites(app);
   await seedShift(app);

@@ -165,6 +165,11 @@ export const todayScenes: Scenes = {
     await sheet.getByRole('button', { name: /[^,] 9:00/ }).click();
     await waitForText(app, 'entries.violations.startInFuture');
   },
+  'today-over-12-hours': async (app) => {
+    await openOnShift(app);
+    await setClock(app, '19:30');
+    await waitForText(app, 'today.running.clockOutEarlier');
+  },
   'today-over-24-hours': async (app) => {
     await openWithHistory(app, { sites: [{ ...MAPLE, detectEnabled: false }, HARBOR] });
     await seedShift(app);

@@ -29,6 +29,7 @@ export const today = {
     breakSince: 'Since %{time}',
     clockOut: 'Clock Out',
     clockOutNow: 'Clock Out now',
+    clockOutEarlier: 'I finished earlier',
     startBreak: 'Start Break',
     startBreakLocked: 'Start Break, Pro',
     endBreak: 'End Break',
@@ -78,7 +79,7 @@ export const today = {
   timeEditor: {
     startTitle: 'When did you start?',
     startAt: 'Start at %{time}',
-    overdue: 'This shift has been running for over 24 hours. Choose when it really ended.',
+    overdue: 'This shift has been running for a long time. Choose when it really ended.',
     earlier: '%{label}, %{duration} earlier',
     later: '%{label}, %{duration} later',
     fields: {

@@ -31,6 +31,7 @@ export const today: Messages['today'] = {
     breakSince: 'Desde: %{time}',
     clockOut: 'Marcar salida',
     clockOutNow: 'Salir ahora',
+    clockOutEarlier: 'Terminé antes',
     startBreak: 'Descansar',
     startBreakLocked: 'Descansar, Pro',
     endBreak: 'Terminar descanso',
@@ -80,7 +81,7 @@ export const today: Messages['today'] = {
   timeEditor: {
     startTitle: '¿A qué hora empezaste?',
     startAt: 'Entrada: %{time}',
-    overdue: 'Este turno lleva más de 24 horas abierto. Elige cuándo terminó en realidad.',
+    overdue: 'Este turno lleva mucho tiempo abierto. Elige cuándo terminó en realidad.',
     earlier: '%{label}, %{duration} antes',
     later: '%{label}, %{duration} después',
     fields: {

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { MINUTE_MS } from '@/domain/dates';
 import type { Prompt } from '@/domain/detection/prompt';
+import { isSameWorkday } from '@/domain/detection/runningShift';
+import { useNow } from '@/hooks/time';
 import type { TodayOverview } from '@/hooks/today';
 
 import { FirstLaunch } from './FirstLaunch';
@@ -26,6 +29,7 @@ export function ClockCard({
   requestSite,
 }: ClockCardProps): ReactElement {
   const { runningEntry, suggestion } = overview;
+  const now = useNow(MINUTE_MS);
   const isCompact = prompts.length > 0;
 
   if (overview.isEmpty) return <FirstLaunch onClockIn={guardTap(() => actions.clockIn(null))} />;
@@ -45,11 +49,15 @@ export function ClockCard({
   }
 
   const hasLeftSite = prompts.some(({ kind }) => kind === 'departure' || kind === 'switch');
+  const isLikelyForgotten = !hasLeftSite && !isSameWorkday(runningEntry, now);
   return (
     <RunningShiftCard
       entry={runningEntry}
       isCompact={isCompact}
       onClockOut={guardTap(actions.clockOut)}
+      onClockOutEarlier={
+        isLikelyForgotten ? () => actions.clockOutEarlier(runningEntry) : undefined
+      }
       onStartBreak={guardTap(actions.startBreak)}
       onEndBreak={guardTap(actions.endBreak)}
       onSwitchSite={hasLeftSite ? undefined : () => actions.switchSite(runningEntry)}

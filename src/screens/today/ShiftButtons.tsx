@@ -17,6 +17,8 @@ export interface ShiftButtonsProps {
   onEndBreak: () => void;
   /** Without it, there is no "Switch site" button. */
   onSwitchSite?: () => void;
+  /** Without it, there is no "I finished earlier" button. */
+  onClockOutEarlier?: () => void;
 }
 
 export function ShiftButtons({
@@ -26,6 +28,7 @@ export function ShiftButtons({
   onStartBreak,
   onEndBreak,
   onSwitchSite,
+  onClockOutEarlier,
 }: ShiftButtonsProps): ReactElement {
   const { t } = useLocalization();
   const isPro = useIsPro();
@@ -65,6 +68,15 @@ export function ShiftButtons({
   return (
     <>
       {!isCompact && <Button {...mainButton} size="large" />}
+      {onClockOutEarlier && (
+        <Button
+          variant="tinted"
+          tone="danger"
+          icon="time"
+          label={t('today.running.clockOutEarlier')}
+          onPress={onClockOutEarlier}
+        />
+      )}
       <Row wrap gap="md">
         {tintedButtons.map((button) => (
           <Button

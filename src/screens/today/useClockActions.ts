@@ -1,5 +1,6 @@
 import { useConfirm } from '@/components';
 import type { Timestamp } from '@/domain/dates';
+import { DEFAULT_SHIFT_MS } from '@/domain/detection/constants';
 import type { TimeEntry } from '@/domain/entry';
 import type { EndShiftOutcome } from '@/domain/shiftOutcome';
 import type { Site } from '@/domain/site';
@@ -32,6 +33,8 @@ export interface ClockActions {
   /** Opens the site picker and clocks in at the selection. */
   pickSiteAndClockIn: () => void;
   clockOut: () => void;
+  /** Asks for the end of `entry`, which must be older than `DEFAULT_SHIFT_MS`. */
+  clockOutEarlier: (entry: TimeEntry) => void;
   /** Asks to end the running entry, then for the site of the next one. */
   restartShift: () => Promise<void>;
   /** Reports a clock-out, or asks what is needed to complete it. */
@@ -161,6 +164,8 @@ export function useClockActions({ requestSite, requestTime }: SheetOpeners): Clo
     pickSiteAndClockIn,
     clockOut: () =>
       mutations.end.mutate({}, { onSuccess: (outcome) => presentEndOutcome(outcome) }),
+    clockOutEarlier: ({ start }) =>
+      presentEndOutcome({ status: 'needsEndTime', suggestedEnd: start + DEFAULT_SHIFT_MS }),
     restartShift,
     presentEndOutcome,
     switchSite,

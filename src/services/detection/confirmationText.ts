@@ -5,7 +5,11 @@ import { getLocalization } from '../localization';
 import { formatClockRange, formatClockTime } from '../shifts/timeText';
 
 /** Tells the user what confirming `prompt` recorded. */
-export function describeConfirmation(context: AppContext, { kind, site, times }: Prompt): string {
+export function describeConfirmation(
+  context: AppContext,
+  { kind, site, times }: Prompt,
+  runningSiteId: string | null,
+): string {
   const { t } = getLocalization(context);
   const now = context.clock.now();
   switch (kind) {
@@ -14,7 +18,7 @@ export function describeConfirmation(context: AppContext, { kind, site, times }:
     case 'departure':
       return t('shifts.saved.clockedOut', { time: formatClockTime(context, times.shiftEnd, now) });
     case 'switch':
-      return t('shifts.saved.switched', {
+      return t(site.id === runningSiteId ? 'shifts.saved.clockedIn' : 'shifts.saved.switched', {
         site: site.name,
         time: formatClockTime(context, times.start, now),
       });

@@ -71,7 +71,7 @@ export function commitConfirmation(
   return commitShiftChange(
     context,
     { ...change, handledEventIds: listAnsweredEventIds(prompt, timeline) },
-    describeConfirmation(context, answeredPrompt),
+    describeConfirmation(context, answeredPrompt, timeline.shift?.entry.siteId ?? null),
   );
 }
 

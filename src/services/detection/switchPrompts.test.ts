@@ -123,6 +123,14 @@ describe('switch prompt', () => {
       expect(app.formatEntries()).toEqual(['A 7:02-15:30', 'A 2027-01-05 7:00-']);
     });
 
+    it('is reported as a clock-in at the same site', async () => {
+      await app.exitSite(SITE_A, '15:30');
+      await app.enterSite(SITE_A, '2027-01-05 7:00');
+
+      const outcome = await app.confirmPrompt('switch', '2027-01-05 7:05');
+      expect(outcome).toMatchObject({ message: expect.stringMatching(/^Clocked in at 7:00/) });
+    });
+
     it('asks for the end if the departure was dismissed', async () => {
       await app.exitSite(SITE_A, '15:30');
       await app.dismissPrompt('departure', '15:35');
