@@ -9,6 +9,11 @@ function chooseFile(accept: string): Promise<File | null> {
   });
 }
 
+/** Rejects invalid UTF-8 as the phone does; `file.text()` would replace the bytes silently. */
+async function readUtf8Text(file: File): Promise<string> {
+  return new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer());
+}
+
 async function scaleImage(file: File): Promise<PickedImage> {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(1, MAX_IMAGE_SIDE_PX / Math.max(bitmap.width, bitmap.height));
@@ -24,7 +29,7 @@ async function scaleImage(file: File): Promise<PickedImage> {
 export const browserFilePicker: FilePicker = {
   async pickFile() {
     const file = await chooseFile('*/*');
-    return file && { name: file.name, sizeBytes: file.size, readText: () => file.text() };
+    return file && { name: file.name, sizeBytes: file.size, readText: () => readUtf8Text(file) };
   },
   async pickImage() {
     const file = await chooseFile('image/*');

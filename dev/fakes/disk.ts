@@ -41,11 +41,6 @@ export function createFakeDisk(sqlite: SqlJsDatabase, syncStorage: SyncStorage):
       },
     },
     onDatabaseWrite: writes.subscribe,
-    exportDatabase() {
-      const bytes = sqlite.export();
-      // Exporting reopens the connection, which resets its pragmas.
-      sqlite.run('PRAGMA foreign_keys = ON');
-      return bytes;
-    },
+    exportDatabase: () => sqlite.export(),
   };
 }
