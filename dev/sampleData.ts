@@ -75,7 +75,7 @@ const SHIFTS_BY_WEEKDAY: Record<number, SampleShift[]> = {
 function listShifts(date: LocalDate, daysAgo: number): SampleShift[] {
   const weekday = getWeekday(date);
   // Fridays differ in length so that weekly totals vary.
-  if (weekday === 5) return [{ site: maple, startHour: 7, endHour: 9 + ((daysAgo * 5) % 9) }];
+  if (weekday === 5) return [{ site: maple, startHour: 7, endHour: 9 + ((daysAgo * 2) % 9) }];
   return SHIFTS_BY_WEEKDAY[weekday] ?? [];
 }
 

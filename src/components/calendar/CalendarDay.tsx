@@ -86,18 +86,18 @@ export function CalendarDay({
         >
           {dateData.day}
         </Text>
-      </View>
-      <View style={styles.dots}>
-        {dots?.[date]?.slice(0, MAX_DOT_COUNT).map((color, index) => (
-          <ColorDot key={index} color={color} size={5} />
-        ))}
+        <View style={styles.dots}>
+          {dots?.[date]?.slice(0, MAX_DOT_COUNT).map((color, index) => (
+            <ColorDot key={index} color={isStart || isEnd ? colors.onFilled : color} size={5} />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  day: { alignSelf: 'stretch', alignItems: 'center', gap: 2, minWidth: 0 },
+  day: { alignSelf: 'stretch', alignItems: 'center', minWidth: 0 },
   disabled: { opacity: opacity.disabled },
   band: { position: 'absolute', top: 0, height: MARKER_SIZE },
   marker: {
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.chip,
   },
-  dots: { flexDirection: 'row', gap: 2 },
+  dots: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 2 },
 });
