@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../dates';
 import { invoiceSchema } from '../documents/invoice';
 import { ENTRY_SOURCES, ENTRY_STATUSES, MAX_NOTE_LENGTH, type TimeEntry } from '../entry';
 import { MAX_ENTRY_MS } from '../entryValidation';
+import { idSchema, timestampSchema } from '../fieldSchemas';
 import { plannedShiftSchema } from '../schedule/plannedShift';
 import { pastRatesSchema, rateCentsSchema, settingsSchema } from '../settings';
 import { MAX_RADIUS_M, MIN_RADIUS_M, type Site, SITE_COLORS } from '../site';
@@ -17,9 +18,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 const MAX_UTC_OFFSET_MINUTES = 16 * 60;
 const MAX_ENTRY_MINUTES = MAX_ENTRY_MS / MINUTE_MS;
 
-const idSchema = z.string().min(1).max(64);
 const nameSchema = siteNameFormSchema.shape.name;
-const timestampSchema = z.int().min(Date.parse('0001-01-01')).max(Date.parse('9999-01-01'));
 const utcOffsetSchema = z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
 
 const siteSchema: z.ZodType<Site> = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DAY_MS, MINUTE_MS, type Timestamp } from '../dates';
+import { idSchema, timestampSchema } from '../fieldSchemas';
 import type { Site } from '../site';
 
 export const MAX_PLANNED_SHIFT_MS = DAY_MS;
@@ -15,9 +16,6 @@ export function findDurationViolation(start: Timestamp, end: Timestamp): Duratio
   if (end <= start) return 'endNotAfterStart';
   return end - start > MAX_PLANNED_SHIFT_MS ? 'tooLong' : null;
 }
-
-const idSchema = z.string().min(1).max(64);
-const timestampSchema = z.int().min(Date.parse('0001-01-01')).max(Date.parse('9999-01-01'));
 
 /** Null means no reminder. */
 export const reminderLeadSchema = z.literal(REMINDER_LEAD_MINUTES).nullable();
