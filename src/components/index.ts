@@ -3,6 +3,7 @@ export * from './Badge';
 export * from './Banner';
 export * from './Button';
 export * from './calendar/Calendar';
+export { MAX_CALENDAR_FONT_SCALE } from './calendar/CalendarContext';
 export * from './calendar/DateRangeSheet';
 export * from './calendar/DateSheet';
 export * from './Card';

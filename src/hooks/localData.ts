@@ -34,9 +34,10 @@ export function useServiceMutation<Input = void, Result = void>(
 ): ServiceMutation<Input, Result> {
   const context = useAppContext();
   const localization = useLocalization();
-  const { showToast } = useToast();
+  const { showToast, dismissErrorToast } = useToast();
   return useMutation({
     mutationFn: async (input: Input) => write(context, input),
+    onMutate: dismissErrorToast,
     onError(error) {
       if (!(error instanceof AppError)) context.logError('Mutation failed', error);
       if (!showsErrorInline) {

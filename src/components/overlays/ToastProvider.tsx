@@ -21,6 +21,8 @@ const LONG_TIMEOUT_MS = 10_000;
 export interface ToastApi {
   /** Replaces the current toast. The default tone is `success`. */
   showToast: (options: ToastOptions) => void;
+  /** Dismisses the current toast if it is an error without an action. */
+  dismissErrorToast: () => void;
 }
 
 const ToastApiContext = createContext<ToastApi | null>(null);
@@ -36,6 +38,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         setToast({ ...options, onDismiss: () => setToast(null) });
         AccessibilityInfo.announceForAccessibility(options.message);
       },
+      dismissErrorToast: () =>
+        setToast((current) => (current?.tone === 'danger' && !current.action ? null : current)),
     }),
     [],
   );

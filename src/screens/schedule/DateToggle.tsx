@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { playHaptic, Text, Touchable } from '@/components';
-import { MAX_CALENDAR_FONT_SCALE } from '@/components/calendar/CalendarContext';
+import { MAX_CALENDAR_FONT_SCALE, playHaptic, Text, Touchable } from '@/components';
 import type { LocalDate } from '@/domain/dates';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { filledGradients, radius, spacing, useTheme } from '@/theme';
