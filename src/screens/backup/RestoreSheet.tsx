@@ -8,6 +8,7 @@ import { useRecordCounts, useRestoreBackup } from '@/hooks/backup';
 import { useClock } from '@/hooks/time';
 import { getErrorMessage } from '@/locales/errorMessage';
 import { useLocalization } from '@/locales/LocalizationContext';
+import { useResetNavigation } from '@/navigation/useResetNavigation';
 
 import { RecordCountList } from './RecordCountList';
 
@@ -21,6 +22,7 @@ export function RestoreSheet({ backup, visible, onClose }: RestoreSheetProps): R
   const localization = useLocalization();
   const { t, formatDate, formatTime } = localization;
   const { showToast } = useToast();
+  const resetNavigation = useResetNavigation();
   const clock = useClock();
   // Captured at mount, so that the sheet does not show the restored counts while it closes.
   const [storedCounts] = useState(useRecordCounts());
@@ -41,6 +43,7 @@ export function RestoreSheet({ backup, visible, onClose }: RestoreSheetProps): R
       visible={visible}
       title={t('backup.confirmTitle')}
       onClose={onClose}
+      onClosed={restoreBackup.isSuccess ? resetNavigation : undefined}
       footer={
         <Button
           tone={isReplacing ? 'danger' : 'primary'}

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { ListGroup, ListRow, useConfirm, useToast } from '@/components';
 import { useDeleteLocalData } from '@/hooks/backup';
 import { useLocalization } from '@/locales/LocalizationContext';
+import { useResetNavigation } from '@/navigation/useResetNavigation';
 
 export function DataSection(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const resetNavigation = useResetNavigation();
   const confirm = useConfirm();
   const { showToast } = useToast();
   const deleteLocalData = useDeleteLocalData();
@@ -21,7 +23,10 @@ export function DataSection(): ReactElement {
     });
     if (!isConfirmed) return;
     deleteLocalData.mutate(undefined, {
-      onSuccess: () => showToast({ message: t('settings.deleteData.done') }),
+      onSuccess() {
+        resetNavigation();
+        showToast({ message: t('settings.deleteData.done') });
+      },
     });
   }
 
