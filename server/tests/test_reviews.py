@@ -1,12 +1,21 @@
+from uuid import UUID
+
 import pytest
 
 from app.accounts.models import Role
+from app.auth.tokens import authenticate_token
+from app.errors import ApiError
+from app.reviews.service import lock_submission
 from tests.builders import build_days
 from tests.helpers import assert_error, get_ids
 
 
 def list_approved_hours(reviewer, start="2027-01-04", end="2027-01-10", **params):
     return reviewer.list_items("/review/approved-hours", start=start, end=end, **params)
+
+
+def list_approved_days(reviewer, submission):
+    return reviewer.get(f"/review/{submission['id']}").json()["approvedDays"]
 
 
 class TestQueue:
@@ -86,6 +95,19 @@ class TestDecision:
         assert_error(reviewer.reject_submission(submission), 409, "already_decided")
         assert member.look_up_statuses(submission) == ["approved"]
 
+    def test_role_revoked_after_authentication_is_forbidden(
+        self, builder, context, member, reviewer
+    ):
+        submission_id = UUID(member.submit_week()["id"])
+        membership = authenticate_token(context, reviewer.token).membership
+        builder.set_role(reviewer, Role.MEMBER)
+
+        with (
+            context.session_factory() as session,
+            pytest.raises(ApiError, match="reviewer_required"),
+        ):
+            lock_submission(session, membership, submission_id)
+
     def test_only_reviewer_can_decide_their_own(
         self, builder, member, reviewer, other_organization
     ):
@@ -113,6 +135,26 @@ class TestDecision:
         items = reviewer.list_items("/review/history", limit=limit)
 
         assert get_ids(items) == get_ids([first, third, second])
+
+
+class TestDetail:
+    def test_sums_approved_minutes_inside_the_period(self, member, reviewer):
+        reviewer.approve_submission(member.submit_week())
+        reviewer.approve_submission(member.submit_week(**build_days({"2027-01-05": 30})))
+        submission = member.submit_week(periodStart="2027-01-05", **build_days({"2027-01-05": 60}))
+
+        assert list_approved_days(reviewer, submission) == [{"date": "2027-01-05", "minutes": 495}]
+
+    def test_excludes_approved_minutes_of_other_members(self, member, reviewer):
+        reviewer.approve_submission(reviewer.submit_week())
+
+        assert list_approved_days(reviewer, member.submit_week()) == []
+
+    def test_approved_submission_does_not_overlap_itself(self, member, reviewer):
+        submission = member.submit_week()
+        reviewer.approve_submission(submission)
+
+        assert list_approved_days(reviewer, submission) == []
 
 
 class TestApprovedHours:

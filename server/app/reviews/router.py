@@ -13,6 +13,7 @@ from app.reviews.schemas import (
     ApprovedHoursQuery,
     DecisionRequest,
     QueuePage,
+    ReviewDetailResponse,
     ReviewPage,
     ReviewSubmissionResponse,
 )
@@ -51,10 +52,13 @@ def get_approved_hours(
 @router.get("/{id}", responses=describe_errors(ErrorCode.SUBMISSION_NOT_FOUND))
 def get_review_submission(
     submission_id: SubmissionId, reviewer: CurrentReviewer, context: Context
-) -> ReviewSubmissionResponse:
+) -> ReviewDetailResponse:
     with context.session_factory() as session:
         submission = queries.get_submission(session, reviewer, submission_id)
-        return queries.serialize_for_reviewer(session, reviewer, submission)
+        return ReviewDetailResponse(
+            **dict(queries.serialize_for_reviewer(session, reviewer, submission)),
+            approved_days=payroll.list_approved_days(session, submission),
+        )
 
 
 @router.post(

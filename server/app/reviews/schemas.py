@@ -80,6 +80,13 @@ class ApprovedDay(ApiModel):
     minutes: int
 
 
+class ReviewDetailResponse(ReviewSubmissionResponse):
+    approved_days: Annotated[
+        list[ApprovedDay],
+        Field(description="The member's approved minutes in this period. Empty once decided."),
+    ]
+
+
 class MemberApprovedHours(ApiModel):
     user_id: UUID
     member_name: MemberName

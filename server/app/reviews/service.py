@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.accounts.models import Account
+from app.accounts.models import Account, Role
 from app.auth.caller import Membership
 from app.errors import ApiError, ErrorCode
 from app.notifications.outbox import enqueue_email
@@ -24,14 +24,18 @@ def lock_submission(session: Session, reviewer: Membership, submission_id: UUID)
     member_id = get_submission(session, reviewer, submission_id).account_id
     # The `reviewer_id` foreign key needs the reviewer's row too. Locking both in id order
     # prevents a deadlock between two reviewers who decide each other's submissions.
-    locked_ids = session.scalars(
-        select(Account.id)
+    accounts = session.scalars(
+        select(Account)
         .where(Account.id.in_([member_id, reviewer.account_id]))
         .order_by(Account.id)
         .with_for_update()
-    ).all()
-    if reviewer.account_id not in locked_ids:
+    )
+    account = {row.id: row for row in accounts}.get(reviewer.account_id)
+    if account is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED)
+    # `reviewer` was read before the lock, and the role may have been revoked since.
+    if account.organization_id != reviewer.organization_id or account.role is not Role.REVIEWER:
+        raise ApiError(ErrorCode.REVIEWER_REQUIRED)
     return get_submission(session, reviewer, submission_id)
 
 
