@@ -1,3 +1,6 @@
+import { createTranslate } from '@/locales/translate';
+
+import { LANGUAGES } from '../locale';
 import {
   displayNameSchema,
   emailSchema,
@@ -7,6 +10,13 @@ import {
 } from './forms';
 
 describe('crew form schemas', () => {
+  it.each(LANGUAGES)('reads the join code from a pasted invitation in %s', (language) => {
+    const invitation = { orgName: 'Northside: Framing', joinCode: 'K7QM-4TXD' };
+    const message = createTranslate(language)('review.invite.message', invitation);
+
+    expect(joinCodeSchema.parse(message)).toBe('K7QM4TXD');
+  });
+
   it.each([
     [' Ana.Rivera@Example.COM ', 'ana.rivera@example.com', emailSchema],
     ['josé@example.com', 'josé@example.com', emailSchema],
@@ -21,6 +31,8 @@ describe('crew form schemas', () => {
   it.each([
     ['ana@example', 'account.errors.email', emailSchema],
     ['ana@example,com', 'account.errors.email', emailSchema],
+    ['ana..rivera@example.com', 'account.errors.email', emailSchema],
+    ['ana,rivera@example.com', 'account.errors.email', emailSchema],
     ['48291', 'account.errors.signInCode', signInCodeSchema],
     ['48291O', 'account.errors.signInCode', signInCodeSchema],
     ['K7QM-4TX', 'account.errors.joinCode', joinCodeSchema],

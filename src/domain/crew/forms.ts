@@ -13,6 +13,11 @@ function normalizeCode(text: string): string {
     .toUpperCase();
 }
 
+/** Messaging apps copy a whole message, and an invitation ends with a colon and the code. */
+function stripInvitationText(text: string): string {
+  return text.slice(text.lastIndexOf(':') + 1);
+}
+
 // Each error is a message key, which the field translates.
 
 export const emailSchema = z
@@ -20,7 +25,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, 'account.errors.email')
-  .regex(/^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/, 'account.errors.email');
+  .regex(/^[^\s@.,]+(\.[^\s@.,]+)*@[^\s@.,]+(\.[^\s@.,]+)+$/, 'account.errors.email');
 
 export const signInCodeSchema = z
   .string()
@@ -35,6 +40,7 @@ export const displayNameSchema = z
 
 export const joinCodeSchema = z
   .string()
+  .overwrite(stripInvitationText)
   .overwrite(normalizeCode)
   .length(JOIN_CODE_LENGTH, 'account.errors.joinCode');
 
