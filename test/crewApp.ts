@@ -19,8 +19,8 @@ export interface CrewApp extends TestApp {
   /** Signs in and joins the organization. */
   signInAs(email: string): Promise<void>;
   /** Resolves to the submission's id. */
-  submit(range?: DateRange): Promise<string>;
-  sync(): Promise<void>;
+  submitPeriod(range?: DateRange): Promise<string>;
+  syncCrew(): Promise<void>;
   setOnline(isOnline: boolean): Promise<void>;
   listEntryStatuses(): string[];
   listRecordStatuses(): string[];
@@ -43,13 +43,13 @@ export async function createCrewApp(
       await joinOrganization(app.context, JOIN_CODE);
       await app.waitUntilIdle();
     },
-    async submit(range = WEEK) {
+    async submitPeriod(range = WEEK) {
       await submitPeriod(app.context, getSubmissionDraft(app.context, range));
       const { id } = app.context.submissionQueue.get().at(-1)!;
       await app.waitUntilIdle();
       return id;
     },
-    sync() {
+    syncCrew() {
       requestSync(app.context);
       return app.waitUntilIdle();
     },

@@ -23,13 +23,13 @@ type CallName = keyof ApiClient;
 /** Runs in place of a call. `handle` performs the server's side of it. */
 type Interceptor = (handle: () => Promise<unknown>) => Promise<unknown>;
 
-/** An in-memory stand-in for the server, with one organization. */
+/** An in-memory fake of the server, with one organization. */
 export interface FakeApi {
   createClient(options: ApiClientOptions): ApiClient;
   calls: { name: CallName; args: unknown[] }[];
   accountsByEmail: Map<string, Account>;
   listSubmissions(): ReviewSubmission[];
-  decide(id: string, decision: ReviewDecision): void;
+  decideSubmission(id: string, decision: ReviewDecision): void;
   revokeTokens(): void;
   interceptNext(name: CallName, interceptor: Interceptor): void;
   failNext(name: CallName, failure: ApiFailure): void;
@@ -120,7 +120,7 @@ export function createFakeApi(): FakeApi {
     calls,
     accountsByEmail,
     listSubmissions: store.listAll,
-    decide: store.decide,
+    decideSubmission: store.decideSubmission,
     revokeTokens: () => accountsByToken.clear(),
     interceptNext: (name, interceptor) => interceptors.set(name, interceptor),
     failNext: (name, failure) =>

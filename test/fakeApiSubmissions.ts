@@ -2,6 +2,7 @@ import type { ApiClient } from '@/api/apiClient';
 import { ApiError, type ErrorCode } from '@/api/apiFailure';
 import { sumMinutes } from '@/domain/countedTime';
 import type { Account } from '@/domain/crew/account';
+import { sumByDate } from '@/domain/crew/draft';
 import type { MemberApprovedHours, ReviewDecision, ReviewSubmission } from '@/domain/crew/review';
 import {
   areDaysEqual,
@@ -10,7 +11,7 @@ import {
   type Page,
   type SubmissionBody,
 } from '@/domain/crew/submission';
-import { type DateRange, isDateInRange } from '@/domain/dates';
+import type { DateRange } from '@/domain/dates';
 import { groupBy, sumBy } from '@/utils/collections';
 
 /** Small, so that a few records exercise paging. */
@@ -28,15 +29,14 @@ function slicePage<Item>(items: Item[], cursor: string | null): Page<Item> {
   };
 }
 
+function sumDays(submissions: ReviewSubmission[], range: DateRange) {
+  const allDays = submissions.flatMap((submission) => submission.days);
+  return sumByDate(allDays, range).filter((day) => day.minutes > 0);
+}
+
 function sumApprovedHours(submissions: ReviewSubmission[], range: DateRange): MemberApprovedHours {
   const { userId, memberName, memberEmail } = submissions[0]!;
-  const allDays = submissions
-    .flatMap((submission) => submission.days)
-    .filter((day) => day.minutes > 0 && isDateInRange(day.date, range));
-  const days = [...groupBy(allDays, (day) => day.date)].map(([date, group]) => ({
-    date,
-    minutes: sumMinutes(group),
-  }));
+  const days = sumDays(submissions, range);
   return { userId, memberName, memberEmail, days, totalMinutes: sumMinutes(days) };
 }
 
@@ -57,7 +57,7 @@ export function createFakeSubmissionStore() {
     tombstones.set(caller.userId + id, reason);
   }
 
-  function create(caller: Account, body: SubmissionBody): ReviewSubmission {
+  function createSubmission(caller: Account, body: SubmissionBody): ReviewSubmission {
     const stored = submissions.get(body.id);
     if (stored?.userId === caller.userId && areDaysEqual(stored.days, body.days)) return stored;
     if (stored) throw createRefusal('submission_id_conflict');
@@ -68,7 +68,7 @@ export function createFakeSubmissionStore() {
     const submission: ReviewSubmission = {
       ...body,
       userId: caller.userId,
-      memberName: caller.displayName,
+      memberName: caller.displayName || caller.email,
       memberEmail: caller.email,
       orgName: caller.orgName,
       status: 'pending',
@@ -89,7 +89,7 @@ export function createFakeSubmissionStore() {
     return submission;
   }
 
-  function decide(id: string, body: ReviewDecision): ReviewSubmission {
+  function decideSubmission(id: string, body: ReviewDecision): ReviewSubmission {
     if (!isPending(getSubmission(id))) throw createRefusal('already_decided');
     submissions.set(id, {
       ...getSubmission(id),
@@ -103,7 +103,7 @@ export function createFakeSubmissionStore() {
 
   function createHandlers(getCaller: () => Account) {
     return {
-      createSubmission: async (body) => create(getCaller(), body),
+      createSubmission: async (body) => createSubmission(getCaller(), body),
       listSubmissions: async (cursor) => slicePage(listOwn(getCaller()).reverse(), cursor),
       async lookUpSubmissions(ids) {
         const caller = getCaller();
@@ -136,15 +136,22 @@ export function createFakeSubmissionStore() {
           .filter((member) => member.totalMinutes > 0);
         return slicePage(members, cursor);
       },
-      getReviewSubmission: async (id) => getSubmission(id),
-      decideSubmission: async (id, body) => decide(id, body),
+      async getReviewSubmission(id) {
+        const submission = getSubmission(id);
+        const approved = listAll().filter(
+          (item) => item.status === 'approved' && item.userId === submission.userId,
+        );
+        const approvedDays = isPending(submission) ? sumDays(approved, getPeriod(submission)) : [];
+        return { ...submission, approvedDays };
+      },
+      decideSubmission: async (id, body) => decideSubmission(id, body),
     } satisfies Partial<ApiClient>;
   }
 
   return {
     createHandlers,
     listAll,
-    decide,
+    decideSubmission,
     deleteAll: (caller: Account) => listOwn(caller).forEach(({ id }) => submissions.delete(id)),
     removePending(caller: Account) {
       for (const { id } of listOwn(caller).filter(isPending)) addTombstone(caller, id, 'removed');

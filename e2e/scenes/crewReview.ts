@@ -29,6 +29,13 @@ async function openDetail(app: PreviewApp, crew: TestCrew) {
   return id;
 }
 
+async function openDetailAfterApproval(app: PreviewApp, approvedDayHours: number[]) {
+  const crew = await createCrew();
+  const id = await postWeek(crew.member, WEEK_START, approvedDayHours);
+  await crew.reviewer.api.decideSubmission(id, { decision: 'approve' });
+  await openDetail(app, crew);
+}
+
 async function openReviewed(app: PreviewApp) {
   const crew = await createCrew();
   const { api } = crew.reviewer;
@@ -71,12 +78,12 @@ export const reviewScenes: Scenes = {
     await openQueue(app, await createCrew());
     await app.getButton(app.t('common.retry')).waitFor();
   },
-  async 'review-forbidden'(app) {
+  async 'review-plan-inactive'(app) {
     const crew = await createCrew();
     await openQueue(app, crew);
     await deactivatePlan(crew);
     await app.page.evaluate(() => window.previewControls.reopenApp());
-    await app.getText(app.t('review.forbidden.title')).waitFor();
+    await app.getText(app.t('account.organization.inactiveTitle')).waitFor();
   },
   'review-history': openReviewed,
   async 'review-export'(app) {
@@ -88,10 +95,15 @@ export const reviewScenes: Scenes = {
     await openDetail(app, await createCrew());
   },
   async 'review-detail-additional'(app) {
-    const crew = await createCrew();
-    const id = await postWeek(crew.member, WEEK_START, [0, 0, 0, 0, 6]);
-    await crew.reviewer.api.decideSubmission(id, { decision: 'approve' });
-    await openDetail(app, crew);
+    await openDetailAfterApproval(app, [0, 0, 0, 0, 6]);
+  },
+  async 'review-detail-overlap'(app) {
+    await openDetailAfterApproval(app, [8, 9.5]);
+  },
+  async 'review-detail-overlap-confirmation'(app) {
+    await openDetailAfterApproval(app, [8, 9.5]);
+    await app.pressButton(app.t('review.approve.action'));
+    await app.getText(app.t('review.overlap.confirmTitle')).waitFor();
   },
   async 'review-detail-comment'(app) {
     await openDetail(app, await createCrew());

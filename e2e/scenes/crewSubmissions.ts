@@ -75,8 +75,12 @@ export const submissionScenes: Scenes = {
     await openSheetAfterSubmission(app, [8], false);
     await app.getText(app.t('submissions.submit.blockedBody')).waitFor();
   },
-  async 'submit-possible-duplicate'(app) {
+  async 'submit-omitted-duplicate'(app) {
     await openSheetAfterSubmission(app, [8], true);
+    await app.getText(app.t('submissions.submit.duplicateBody')).waitFor();
+  },
+  async 'submit-possible-duplicate'(app) {
+    await openSheetAfterSubmission(app, [6], true);
     await app.getText(app.t('submissions.submit.unlinkedBody')).waitFor();
   },
   async 'submit-identical'(app) {
@@ -89,6 +93,13 @@ export const submissionScenes: Scenes = {
     await openSignedIn(app, member, SAMPLE_WEEK);
     await app.openTab('payPeriod');
     await getRow(app, `^${app.t('submissions.status.rejected')}`).waitFor();
+  },
+  async 'submit-period-expired-session'(app) {
+    const crew = await createCrew();
+    await submitOffline(app, crew, crew.member);
+    await crew.member.api.signOut();
+    await app.setOnline(true);
+    await getRow(app, crew.member.email).waitFor();
   },
   async 'submit-today-notices'(app) {
     const crew = await createCrew();

@@ -2,6 +2,7 @@ import type { Account } from '@/domain/crew/account';
 import type {
   MemberApprovedHours,
   ReviewDecision,
+  ReviewDetail,
   ReviewQueuePage,
   ReviewSubmission,
 } from '@/domain/crew/review';
@@ -46,6 +47,6 @@ export interface ApiClient {
   listReviewQueue(cursor: string | null, limit?: number): Promise<ReviewQueuePage>;
   listReviewHistory(cursor: string | null): Promise<Page<ReviewSubmission>>;
   listApprovedHours(range: DateRange, cursor: string | null): Promise<Page<MemberApprovedHours>>;
-  getReviewSubmission(id: string): Promise<ReviewSubmission>;
+  getReviewSubmission(id: string): Promise<ReviewDetail>;
   decideSubmission(id: string, decision: ReviewDecision): Promise<ReviewSubmission>;
 }

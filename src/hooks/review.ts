@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Account } from '@/domain/crew/account';
-import type { ReviewQueuePage, ReviewSubmission } from '@/domain/crew/review';
+import type { ReviewDetail, ReviewQueuePage, ReviewSubmission } from '@/domain/crew/review';
 import type { Page } from '@/domain/crew/submission';
 import type { DateRange } from '@/domain/dates';
 import { exportApprovedHours } from '@/services/crew/payrollExport';
@@ -36,7 +36,7 @@ export function useReviewHistory(
 export function useReviewSubmission(
   account: Account,
   id: string,
-): UseQueryResult<ReviewSubmission | null> {
+): UseQueryResult<ReviewDetail | null> {
   return useServerQuery(account, ['reviewSubmission', id], (context) =>
     fetchReviewSubmission(context, account, id),
   );

@@ -5,8 +5,13 @@ import type { Account } from '@/domain/crew/account';
 import type { SubmissionDraft } from '@/domain/crew/draft';
 import { buildHistory, findCurrentRecord, type SubmissionRecord } from '@/domain/crew/history';
 import type { SubmissionLock } from '@/domain/crew/locks';
+import type { QueueItem } from '@/domain/crew/queue';
 import type { DateRange } from '@/domain/dates';
-import { listDetachedLocks, releaseDetachedLock } from '@/services/crew/detachedLocks';
+import {
+  findDetachedItem,
+  listDetachedLocks,
+  releaseDetachedLock,
+} from '@/services/crew/detachedLocks';
 import { fetchSubmissionPage, getHistorySources, listHistory } from '@/services/crew/history';
 import { type CrewNoticeSummary, dismissRecord, getCrewNotices } from '@/services/crew/notices';
 import { getSession } from '@/services/crew/session';
@@ -93,6 +98,10 @@ export function useCrewNotices(): CrewNoticeSummary {
 /** A null `range` covers all dates. */
 export function useDetachedLocks(range: DateRange | null): SubmissionLock[] {
   return useLocalQuery(['detachedLocks', range], (context) => listDetachedLocks(context, range));
+}
+
+export function useDetachedItem(range: DateRange): QueueItem | null {
+  return useLocalQuery(['detachedItem', range], (context) => findDetachedItem(context, range));
 }
 
 export function useSubmitPeriod(): ServiceMutation<SubmissionDraft> {

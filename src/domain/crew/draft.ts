@@ -4,7 +4,7 @@ import { type CountedEntry, selectCountedEntries, sumMinutes } from '../countedT
 import type { DateRange, LocalDate } from '../dates';
 import { isLocked, type TimeEntry } from '../entry';
 import type { RoundingRule } from '../rounding';
-import { isUndecided, type SubmissionRecord } from './history';
+import { isApproved, isUndecided, type SubmissionRecord } from './history';
 import { areDaysEqual, type DayTotal, doesPeriodOverlap, fillMissingDays } from './submission';
 
 /** What submitting a period would send, and what the member should know first. */
@@ -24,7 +24,9 @@ export interface SubmissionDraft {
    * older backup. Reusing its id links the entries to it instead of sending the hours twice.
    */
   identicalRecord: SubmissionRecord | null;
-  /** Approved minutes on the same dates that no local entry accounts for. */
+  /** Minutes that are left out because such a submission has the same total for their date. */
+  duplicateMinutes: number;
+  /** Approved minutes on the remaining dates that no local entry accounts for. */
   unlinkedMinutes: number;
 }
 
@@ -42,38 +44,55 @@ export function selectSubmittableEntries(entries: TimeEntry[], rule: RoundingRul
   return selectCountedEntries(entries, rule).filter((entry) => !isLocked(entry));
 }
 
-export function sumByDate(entries: CountedEntry[], range: DateRange): DayTotal[] {
-  const groups = [...groupBy(entries, (entry) => entry.date)];
+export function sumByDate(items: DayTotal[], range: DateRange): DayTotal[] {
+  const groups = [...groupBy(items, (item) => item.date)];
   const days = groups.map(([date, group]) => ({ date, minutes: sumMinutes(group) }));
   return fillMissingDays(days, range);
+}
+
+function listDayTotals(records: SubmissionRecord[]): DayTotal[] {
+  return records.flatMap((record) => record.days);
+}
+
+/** Drops the entries of each date whose total equals that date's total in `sentDays`. */
+function omitDuplicateDates(entries: CountedEntry[], sentDays: DayTotal[]): CountedEntry[] {
+  const entriesByDate = groupBy(entries, (entry) => entry.date);
+  const sentDaysByDate = groupBy(sentDays, (day) => day.date);
+  return entries.filter(({ date }) => {
+    const sentMinutes = sumMinutes(sentDaysByDate.get(date) ?? []);
+    return sentMinutes === 0 || sentMinutes !== sumMinutes(entriesByDate.get(date) ?? []);
+  });
 }
 
 export function buildDraft(sources: DraftSources): SubmissionDraft {
   const { range, entries } = sources;
   const submittableEntries = selectSubmittableEntries(entries, sources.rounding);
-  const days = sumByDate(submittableEntries, range);
-  const workedDates = new Set(submittableEntries.map((entry) => entry.date));
+  const submittableDays = sumByDate(submittableEntries, range);
 
   const records = sources.history.filter((record) => doesPeriodOverlap(record, range));
   const unlinkedRecords = records
-    .filter((record) => record.status === 'pending' || record.status === 'approved')
+    .filter((record) => record.status === 'pending' || isApproved(record))
     .filter((record) => !entries.some((entry) => entry.submissionId === record.id));
-  const identicalRecord = unlinkedRecords.find((record) => areDaysEqual(record.days, days)) ?? null;
+  const identicalRecord =
+    unlinkedRecords.find((record) => areDaysEqual(record.days, submittableDays)) ?? null;
   const otherRecords = identicalRecord ? [] : records;
-  const unlinkedDays = otherRecords
-    .filter((record) => record.status === 'approved' && unlinkedRecords.includes(record))
-    .flatMap((record) => record.days);
+  const otherUnlinkedRecords = identicalRecord ? [] : unlinkedRecords;
+
+  const draftEntries = omitDuplicateDates(submittableEntries, listDayTotals(otherUnlinkedRecords));
+  const draftDates = new Set(draftEntries.map((entry) => entry.date));
+  const unlinkedDays = listDayTotals(otherUnlinkedRecords.filter(isApproved));
 
   return {
     range,
-    days,
-    entryIds: submittableEntries.map((entry) => entry.id),
-    totalMinutes: sumMinutes(days),
+    days: sumByDate(draftEntries, range),
+    entryIds: draftEntries.map((entry) => entry.id),
+    totalMinutes: sumMinutes(draftEntries),
     hasPeriodEnded: range.end < sources.today,
     excludedEntryCount: entries.length - selectCountedEntries(entries, sources.rounding).length,
-    isAdditional: otherRecords.some((record) => record.status === 'approved'),
+    isAdditional: otherRecords.some(isApproved),
     blockingRecord: otherRecords.find(isUndecided) ?? null,
     identicalRecord,
-    unlinkedMinutes: sumMinutes(unlinkedDays.filter((day) => workedDates.has(day.date))),
+    duplicateMinutes: sumMinutes(submittableEntries) - sumMinutes(draftEntries),
+    unlinkedMinutes: sumMinutes(unlinkedDays.filter((day) => draftDates.has(day.date))),
   };
 }

@@ -75,6 +75,10 @@ export function isUndecided({ status }: SubmissionRecord): boolean {
   return status === 'waiting' || status === 'pending';
 }
 
+export function isApproved({ status }: SubmissionRecord): boolean {
+  return status === 'approved';
+}
+
 /** Returns the record that best describes where the hours of `range` stand. */
 export function findCurrentRecord(
   history: SubmissionRecord[],

@@ -1,9 +1,12 @@
+import { sumBy } from '@/utils/collections';
+
 import type { DayTotal, Page, Submission } from './submission';
 
 export const MAX_PAYROLL_DAY_COUNT = 366;
 
-export interface MemberIdentity {
+interface MemberIdentity {
   userId: string;
+  /** The display name, or the email until one is set. */
   memberName: string;
   memberEmail: string;
 }
@@ -13,6 +16,11 @@ export interface ReviewSubmission extends Submission, MemberIdentity {
   reviewerName: string | null;
   /** False once decided, and for a reviewer's own hours when there is another reviewer. */
   canDecide: boolean;
+}
+
+export interface ReviewDetail extends ReviewSubmission {
+  /** The member's minutes in this period that are already approved. Empty once decided. */
+  approvedDays: DayTotal[];
 }
 
 export interface ReviewTotals {
@@ -33,6 +41,18 @@ export interface MemberApprovedHours extends MemberIdentity {
   totalMinutes: number;
 }
 
-export function getMemberLabel({ memberName, memberEmail }: MemberIdentity): string {
-  return memberName || memberEmail;
+export interface OverlappingDay extends DayTotal {
+  approvedMinutes: number;
+}
+
+/** Lists the submitted days on which the member already has approved minutes. */
+export function listOverlappingDays({ days, approvedDays }: ReviewDetail): OverlappingDay[] {
+  const approvedMinutesByDate = new Map(approvedDays.map((day) => [day.date, day.minutes]));
+  return days
+    .map((day) => ({ ...day, approvedMinutes: approvedMinutesByDate.get(day.date) ?? 0 }))
+    .filter((day) => day.minutes > 0 && day.approvedMinutes > 0);
+}
+
+export function sumOverlappingMinutes(submission: ReviewDetail): number {
+  return sumBy(listOverlappingDays(submission), (day) => day.approvedMinutes);
 }

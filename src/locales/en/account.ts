@@ -47,6 +47,7 @@ export const account = {
     promptMessage: "Enter your employer's code to send them your hours.",
     promptAction: 'Enter crew code',
     joinedTitle: 'You joined %{orgName}',
+    reviewerMessage: "You're a reviewer. Your crew code and review queue are in Settings.",
     joinedMessage: 'When a pay period is done, open it and tap Submit.',
   },
   organization: {

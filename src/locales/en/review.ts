@@ -55,8 +55,8 @@ export const review = {
     hint: 'A CSV file for payroll',
     exporting: 'Preparing the file…',
     sheetTitle: 'Dates to export',
-    currentPeriod: 'This pay period',
-    previousPeriod: 'Last pay period',
+    currentPeriod: 'This period: %{period}',
+    previousPeriod: 'Last period: %{period}',
     noHours: 'No hours are approved for %{period}.',
     fileName: 'approved-hours',
     columns: {
@@ -81,6 +81,15 @@ export const review = {
     missingTitle: 'This submission was withdrawn',
     missingMessage: "There's nothing left to review here.",
     backToQueue: 'Back to the queue',
+  },
+  overlap: {
+    title: '%{hours} hours are already approved on these days',
+    body: 'Check that this is extra work, not the same hours sent again.',
+    day: '%{approvedHours} approved + %{hours} new',
+    confirmTitle: 'Add to hours already approved?',
+    confirmMessage:
+      "These days already have %{approvedHours} approved hours. Payroll will count %{hours} more, and an approval can't be undone.",
+    confirm: 'Approve %{hours} more',
   },
   approve: {
     action: 'Approve',

@@ -8,6 +8,8 @@ export const submissions = {
   refreshFailed: "Couldn't update",
   lostMessage:
     "These hours didn't reach your employer. They're unlocked, so you can submit them again.",
+  removedMessage:
+    "Your membership ended before these hours were reviewed. If they're still owed to you, tell your employer.",
   status: {
     waiting: 'Waiting for connection',
     sending: 'Sending',
@@ -48,6 +50,8 @@ export const submissions = {
     unlinked: '%{hours} hours are already approved on these days',
     unlinkedBody:
       'They were sent from another phone or before a restore. Submit only if this is different work, or it will count twice.',
+    duplicate: '%{hours} hours are left out',
+    duplicateBody: 'Their days were already submitted with the same totals.',
     identical: 'These hours were already submitted',
     identicalBody: 'Your entries will be linked to that submission. Nothing is sent twice.',
     blocked: "%{period} hasn't been reviewed yet",
@@ -69,6 +73,7 @@ export const submissions = {
   detached: {
     badge: 'Locked',
     hint: "Submitted from an account that isn't signed in",
+    unsentHint: 'Sign in as %{email}',
     title: 'Locked on this phone',
     body: "These hours were submitted from an account that isn't signed in. Sign in with it to get their status.",
     unlock: 'Unlock',
@@ -80,7 +85,7 @@ export const submissions = {
   notices: {
     rejected: '%{period} was rejected',
     failed: "%{period} wasn't sent",
-    fixHint: 'See why, then submit again',
+    fixHint: 'Tap to see why',
     waiting: {
       one: '1 submission not sent yet',
       other: '%{count} submissions not sent yet',

@@ -49,6 +49,8 @@ export const account: Messages['account'] = {
     promptMessage: 'Escribe el código de tu empleador para enviarle tus horas.',
     promptAction: 'Escribir código',
     joinedTitle: 'Te uniste a %{orgName}',
+    reviewerMessage:
+      'Eres revisor. El código de tu cuadrilla y los envíos por revisar están en Ajustes.',
     joinedMessage: 'Cuando termine un periodo de pago, ábrelo y toca Enviar.',
   },
   organization: {

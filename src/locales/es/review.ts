@@ -57,8 +57,8 @@ export const review: Messages['review'] = {
     hint: 'Un archivo CSV para la nómina',
     exporting: 'Preparando el archivo…',
     sheetTitle: 'Fechas para exportar',
-    currentPeriod: 'Este periodo',
-    previousPeriod: 'Periodo anterior',
+    currentPeriod: 'Este periodo: %{period}',
+    previousPeriod: 'Anterior: %{period}',
     noHours: 'No hay horas aprobadas en %{period}.',
     fileName: 'horas-aprobadas',
     columns: {
@@ -83,6 +83,15 @@ export const review: Messages['review'] = {
     missingTitle: 'Este envío se retiró',
     missingMessage: 'Ya no hay nada que revisar aquí.',
     backToQueue: 'Volver a la lista',
+  },
+  overlap: {
+    title: 'Ya hay %{hours} horas aprobadas en estos días',
+    body: 'Revisa que sea trabajo adicional y no las mismas horas enviadas otra vez.',
+    day: '%{approvedHours} aprobadas + %{hours} nuevas',
+    confirmTitle: '¿Sumar a las horas ya aprobadas?',
+    confirmMessage:
+      'Estos días ya tienen %{approvedHours} horas aprobadas. La nómina contará %{hours} más, y una aprobación no se puede deshacer.',
+    confirm: 'Aprobar %{hours} más',
   },
   approve: {
     action: 'Aprobar',

@@ -10,6 +10,8 @@ export const submissions: Messages['submissions'] = {
   refreshFailed: 'No se pudo actualizar',
   lostMessage:
     'Estas horas no le llegaron a tu empleador. Ya están desbloqueadas para que las envíes de nuevo.',
+  removedMessage:
+    'Dejaste de ser parte de la organización antes de que revisaran estas horas. Si aún te las deben, avisa a tu empleador.',
   status: {
     waiting: 'Esperando conexión',
     sending: 'Enviando',
@@ -50,6 +52,8 @@ export const submissions: Messages['submissions'] = {
     unlinked: 'Ya hay %{hours} horas aprobadas en estos días',
     unlinkedBody:
       'Se enviaron desde otro teléfono o antes de restaurar. Envía solo si es otro trabajo, o contará dos veces.',
+    duplicate: 'Quedan fuera %{hours} horas',
+    duplicateBody: 'Esos días ya se enviaron con los mismos totales.',
     identical: 'Estas horas ya se enviaron',
     identicalBody: 'Tus registros se vincularán a ese envío. Nada se envía dos veces.',
     blocked: '%{period} aún no se revisa',
@@ -70,6 +74,7 @@ export const submissions: Messages['submissions'] = {
   detached: {
     badge: 'Bloqueado',
     hint: 'Enviado desde una cuenta sin sesión iniciada',
+    unsentHint: 'Inicia sesión como %{email}',
     title: 'Bloqueado en este teléfono',
     body: 'Estas horas se enviaron desde una cuenta que no tiene la sesión iniciada. Entra con ella para ver su estado.',
     unlock: 'Desbloquear',
@@ -81,7 +86,7 @@ export const submissions: Messages['submissions'] = {
   notices: {
     rejected: 'Se rechazó %{period}',
     failed: 'No se envió %{period}',
-    fixHint: 'Mira por qué y envía de nuevo',
+    fixHint: 'Toca para ver el motivo',
     waiting: {
       one: '1 envío sin mandar',
       other: '%{count} envíos sin mandar',

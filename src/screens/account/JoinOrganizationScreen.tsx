@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, FormTextField, StackPage } from '@/components';
-import { type CrewMember, isCrewMember } from '@/domain/crew/account';
+import { canReview, type CrewMember, isCrewMember } from '@/domain/crew/account';
 import { joinCodeSchema } from '@/domain/crew/forms';
 import { useJoinOrganization } from '@/hooks/organization';
 import { useSingleFieldForm } from '@/hooks/singleFieldForm';
@@ -54,7 +54,9 @@ function JoinedStep({ member }: { member: CrewMember }): ReactElement {
         icon="checkmark"
         tone="success"
         title={t('account.join.joinedTitle', { orgName: member.orgName })}
-        message={t('account.join.joinedMessage')}
+        message={t(
+          canReview(member) ? 'account.join.reviewerMessage' : 'account.join.joinedMessage',
+        )}
       >
         <OrganizationCard member={member} />
       </EmptyState>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Button, Columns, playHaptic, useToast } from '@/components';
-import { getMemberLabel, type ReviewSubmission } from '@/domain/crew/review';
+import { Button, Columns, playHaptic, useConfirm, useToast } from '@/components';
+import { type ReviewDetail, sumOverlappingMinutes } from '@/domain/crew/review';
 import { formatDuration } from '@/domain/duration';
 import { useApproveSubmission } from '@/hooks/review';
 import { useLocalization } from '@/locales/LocalizationContext';
 
 interface DecisionButtonsProps {
-  submission: ReviewSubmission;
+  submission: ReviewDetail;
   onApproved: () => void;
   onStartRejection: () => void;
 }
@@ -19,13 +19,25 @@ export function DecisionButtons({
 }: DecisionButtonsProps): ReactElement {
   const { t } = useLocalization();
   const { showToast } = useToast();
+  const confirm = useConfirm();
   const approve = useApproveSubmission();
+  const hours = formatDuration(submission.totalMinutes);
+  const overlappingMinutes = sumOverlappingMinutes(submission);
 
-  function approveSubmission(): void {
+  function confirmOverlap(): Promise<boolean> {
+    const approvedHours = formatDuration(overlappingMinutes);
+    return confirm({
+      title: t('review.overlap.confirmTitle'),
+      message: t('review.overlap.confirmMessage', { hours, approvedHours }),
+      confirmLabel: t('review.overlap.confirm', { hours }),
+    });
+  }
+
+  async function approveSubmission(): Promise<void> {
+    if (overlappingMinutes > 0 && !(await confirmOverlap())) return;
     approve.run(submission.id, () => {
-      const hours = formatDuration(submission.totalMinutes);
       void playHaptic('success');
-      showToast({ message: t('review.approve.done', { hours, name: getMemberLabel(submission) }) });
+      showToast({ message: t('review.approve.done', { hours, name: submission.memberName }) });
       onApproved();
     });
   }

@@ -10,13 +10,19 @@ import { useToday } from '@/hooks/time';
 import { useLocalization } from '@/locales/LocalizationContext';
 
 export function PayrollExportRow(): ReactElement {
-  const { t } = useLocalization();
+  const { t, formatDateRange } = useLocalization();
   const today = useToday();
   const settings = useSettings();
   const exportHours = useExportApprovedHours();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedRange = useRef<DateRange | null>(null);
   const currentPeriod = getPayPeriod(settings, today);
+  const periods = { previousPeriod: getPreviousPayPeriod(settings, currentPeriod), currentPeriod };
+  // Labels state their dates, because this phone's pay period may differ from the crew's.
+  const presets = (['previousPeriod', 'currentPeriod'] as const).map((name) => ({
+    label: t(`review.payroll.${name}`, { period: formatDateRange(periods[name]) }),
+    range: periods[name],
+  }));
 
   function exportSelectedRange(): void {
     if (selectedRange.current) exportHours.run(selectedRange.current);
@@ -39,13 +45,7 @@ export function PayrollExportRow(): ReactElement {
         today={today}
         value={null}
         maxDayCount={MAX_PAYROLL_DAY_COUNT}
-        presets={[
-          {
-            label: t('review.payroll.previousPeriod'),
-            range: getPreviousPayPeriod(settings, currentPeriod),
-          },
-          { label: t('review.payroll.currentPeriod'), range: currentPeriod },
-        ]}
+        presets={presets}
         onSelect={(range) => (selectedRange.current = range)}
         onClose={() => setIsSheetVisible(false)}
         onClosed={exportSelectedRange}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, FormTextField, Sheet, useToast } from '@/components';
 import { rejectionCommentSchema } from '@/domain/crew/forms';
-import { getMemberLabel, type ReviewSubmission } from '@/domain/crew/review';
+import type { ReviewSubmission } from '@/domain/crew/review';
 import { useDiscardGuard } from '@/hooks/discardGuard';
 import { useRejectSubmission } from '@/hooks/review';
 import { useSingleFieldForm } from '@/hooks/singleFieldForm';
@@ -22,7 +22,7 @@ export function RejectionSheet({
 }: RejectionSheetProps): ReactElement {
   const { t } = useLocalization();
   const { showToast } = useToast();
-  const name = getMemberLabel(submission);
+  const name = submission.memberName;
   const reject = useRejectSubmission(submission.id);
   const form = useSingleFieldForm({
     schema: rejectionCommentSchema,

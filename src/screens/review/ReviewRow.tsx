@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Avatar, ListRow } from '@/components';
-import { getMemberLabel, type ReviewSubmission } from '@/domain/crew/review';
+import type { ReviewSubmission } from '@/domain/crew/review';
 import { formatDuration } from '@/domain/duration';
 import { useLocalization } from '@/locales/LocalizationContext';
 
@@ -13,7 +13,7 @@ export function ReviewRow({ submission }: { submission: ReviewSubmission }): Rea
   const { t } = useLocalization();
   const navigation = useNavigation();
   const periodLabel = usePeriodLabel(submission);
-  const name = getMemberLabel(submission);
+  const name = submission.memberName;
   const duration = formatDuration(submission.totalMinutes);
   const isPending = submission.status === 'pending';
   const details = [

@@ -16,13 +16,16 @@ export function ReviewerGate({ children }: ReviewerGateProps): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
   if (isCrewMember(account) && canReview(account)) return children(account);
+  const isPlanInactive = account?.role === 'reviewer' && account.planStatus === 'inactive';
   return (
     <StackPage title={t('review.title')} onBack={navigation.goBack}>
       <EmptyState
         icon="lock-closed"
         tone="neutral"
-        title={t('review.forbidden.title')}
-        message={t('review.forbidden.message')}
+        title={t(isPlanInactive ? 'account.organization.inactiveTitle' : 'review.forbidden.title')}
+        message={t(
+          isPlanInactive ? 'account.organization.inactiveMessage' : 'review.forbidden.message',
+        )}
         action={{
           label: t(account ? 'review.forbidden.action' : 'account.signIn.action'),
           variant: 'tinted',

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 
 import { EmptyState, Skeleton, StackPage } from '@/components';
 import type { CrewMember } from '@/domain/crew/account';
-import { getMemberLabel } from '@/domain/crew/review';
 import { useReviewSubmission } from '@/hooks/review';
 import { useManualRefresh } from '@/hooks/serverData';
 import { useLocalization } from '@/locales/LocalizationContext';
@@ -40,7 +39,7 @@ function SubmissionDetail({ reviewer, submissionId }: SubmissionDetailProps): Re
   return (
     <StackPage
       {...manualRefresh}
-      title={submission ? getMemberLabel(submission) : t('review.detail.title')}
+      title={submission?.memberName ?? t('review.detail.title')}
       onBack={navigation.goBack}
       footer={
         submission?.canDecide && (

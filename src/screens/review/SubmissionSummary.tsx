@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner, Card, Row, Stack, Text } from '@/components';
-import type { ReviewSubmission } from '@/domain/crew/review';
+import type { ReviewDetail, ReviewSubmission } from '@/domain/crew/review';
 import { fillMissingDays, getPeriod } from '@/domain/crew/submission';
 import { toLocalDate, type ZonedTime } from '@/domain/dates';
 import { formatDecimalHours, formatDuration } from '@/domain/duration';
@@ -9,6 +9,7 @@ import { useClock, useToday } from '@/hooks/time';
 import { useLocalization } from '@/locales/LocalizationContext';
 import type { Clock } from '@/ports/clock';
 
+import { AdditionalHoursNotice } from './AdditionalHoursNotice';
 import { DayTotalsGroup } from '../submissions/DayTotalsGroup';
 import { StatusBadge, useStatusAppearance } from '../submissions/StatusBadge';
 
@@ -62,7 +63,7 @@ function DecisionBanner({ submission }: { submission: ReviewSubmission }): React
   );
 }
 
-export function SubmissionSummary({ submission }: { submission: ReviewSubmission }): ReactElement {
+export function SubmissionSummary({ submission }: { submission: ReviewDetail }): ReactElement {
   const { t } = useLocalization();
   return (
     <>
@@ -71,13 +72,7 @@ export function SubmissionSummary({ submission }: { submission: ReviewSubmission
       {submission.status === 'pending' && !submission.canDecide && (
         <Banner title={t('review.detail.ownHours')} />
       )}
-      {submission.isAdditional && (
-        <Banner
-          icon="add-circle"
-          title={t('submissions.additional')}
-          body={t('review.detail.additionalBody')}
-        />
-      )}
+      {submission.isAdditional && <AdditionalHoursNotice submission={submission} />}
       <DayTotalsGroup
         days={fillMissingDays(submission.days, getPeriod(submission))}
         footnote={t('review.detail.sentBy', { email: submission.memberEmail })}

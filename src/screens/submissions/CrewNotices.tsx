@@ -48,6 +48,7 @@ export function CrewNotices(): ReactElement {
   const isQueueStalled = useIsQueueStalled();
   const dismissRecord = useDismissRecord();
   const dismissExpiredSession = useDismissExpiredSession();
+  const waitingMessage = t('submissions.notices.waiting', { count: waitingCount });
   return (
     <>
       {hasSessionExpired && (
@@ -55,7 +56,7 @@ export function CrewNotices(): ReactElement {
           icon="person"
           tone="warning"
           title={t('account.signIn.expiredTitle')}
-          subtitle={t('account.signIn.expiredMessage')}
+          subtitle={waitingCount > 0 ? waitingMessage : t('account.signIn.expiredMessage')}
           route="Account"
           onDismiss={dismissExpiredSession.mutate}
         />
@@ -73,11 +74,11 @@ export function CrewNotices(): ReactElement {
           onDismiss={() => dismissRecord.mutate(record)}
         />
       ))}
-      {waitingCount > 0 && isQueueStalled && (
+      {waitingCount > 0 && isQueueStalled && !hasSessionExpired && (
         <NoticeCard
           icon="cloud-offline"
           tone="neutral"
-          title={t('submissions.notices.waiting', { count: waitingCount })}
+          title={waitingMessage}
           subtitle={t('submissions.status.waiting')}
           route="Submissions"
         />

@@ -39,6 +39,14 @@ export function DraftWarnings({ draft }: { draft: SubmissionDraft }): ReactEleme
           body={t('submissions.submit.unlinkedBody')}
         />
       )}
+      {draft.duplicateMinutes > 0 && (
+        <Banner
+          title={t('submissions.submit.duplicate', {
+            hours: formatDuration(draft.duplicateMinutes),
+          })}
+          body={t('submissions.submit.duplicateBody')}
+        />
+      )}
       {draft.isAdditional && draft.unlinkedMinutes === 0 && (
         <Banner
           icon="add-circle"

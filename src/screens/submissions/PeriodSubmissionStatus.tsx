@@ -6,7 +6,12 @@ import { Card, Icon, type IconName, Row, Stack, Text } from '@/components';
 import type { SubmissionRecord } from '@/domain/crew/history';
 import type { DateRange } from '@/domain/dates';
 import { formatDuration } from '@/domain/duration';
-import { useDetachedLocks, usePeriodRecord, useSubmissionDraft } from '@/hooks/submissions';
+import {
+  useDetachedItem,
+  useDetachedLocks,
+  usePeriodRecord,
+  useSubmissionDraft,
+} from '@/hooks/submissions';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { sizes, spacing, type Tone } from '@/theme';
 
@@ -17,17 +22,19 @@ interface StatusLinkProps {
   tone: Tone;
   icon: IconName;
   detail: string | null;
+  route?: 'Submissions' | 'Account';
 }
 
-function StatusLink({ label, tone, icon, detail }: StatusLinkProps): ReactElement {
+function StatusLink({
+  label,
+  tone,
+  icon,
+  detail,
+  route = 'Submissions',
+}: StatusLinkProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <Card
-      tone={tone}
-      padding="sm"
-      style={styles.card}
-      onPress={() => navigation.navigate('Submissions')}
-    >
+    <Card tone={tone} padding="sm" style={styles.card} onPress={() => navigation.navigate(route)}>
       <Row aria-live="polite" style={styles.row}>
         <Icon name={icon} tone={tone} size={18} />
         <Stack flex>
@@ -61,12 +68,24 @@ function RecordStatusLink({
   return <StatusLink {...appearance} detail={record.needsFix ? record.comment : remainder} />;
 }
 
-/** Links to Submissions with the status of `range`. Renders nothing when it has no submission. */
+/** A link that shows the status of `range`. Renders nothing when it has no submission. */
 export function PeriodSubmissionStatus({ range }: { range: DateRange }): ReactElement | null {
   const { t } = useLocalization();
   const record = usePeriodRecord(range);
   const detachedLocks = useDetachedLocks(range);
+  const detachedItem = useDetachedItem(range);
   if (record) return <RecordStatusLink record={record} range={range} />;
+  if (detachedItem) {
+    return (
+      <StatusLink
+        icon="alert-circle"
+        tone="warning"
+        route="Account"
+        label={t('submissions.status.failed')}
+        detail={t('submissions.detached.unsentHint', { email: detachedItem.email })}
+      />
+    );
+  }
   if (detachedLocks.length === 0) return null;
   return (
     <StatusLink

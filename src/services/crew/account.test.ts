@@ -42,7 +42,7 @@ describe('session', () => {
     const app = await createMemberApp();
     await app.device.tokenStorage.deleteToken();
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(app.context.accountStore.get()).toEqual({ session: null, expiredEmail: MEMBER_EMAIL });
   });
@@ -53,7 +53,7 @@ describe('session', () => {
       .spyOn(app.device.tokenStorage, 'readToken')
       .mockRejectedValue(new Error('Keychain locked'));
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(getAccount(app.context)?.email).toBe(MEMBER_EMAIL);
   });
@@ -66,14 +66,14 @@ describe('session', () => {
       return handle();
     });
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(getAccount(app.context)?.email).toBe(MEMBER_EMAIL);
   });
 
   it("never caches one account's late response for the next account", async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
     const observedStatuses: string[] = [];
     app.api.interceptNext('lookUpSubmissions', async (handle) => {
       const response = await handle();
@@ -83,7 +83,7 @@ describe('session', () => {
       return response;
     });
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(getAccount(app.context)?.email).toBe(OTHER_EMAIL);
     expect(observedStatuses).toEqual([]);
@@ -98,7 +98,7 @@ describe('session', () => {
       return response;
     });
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(getAccount(app.context)?.displayName).toBe('Ana Rivera');
   });
@@ -107,8 +107,8 @@ describe('session', () => {
     const app = await createMemberApp();
     await updateSettings(app.context, { language: 'es' });
 
-    await app.sync();
-    await app.sync();
+    await app.syncCrew();
+    await app.syncCrew();
 
     expect(app.api.calls.filter((call) => call.name === 'updateAccount')).toMatchObject([
       { args: [{ language: 'es' }] },
@@ -119,7 +119,7 @@ describe('session', () => {
 describe('signOut', () => {
   it('deletes the token and the cache when the server is unreachable', async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
     app.api.failNext('signOut', { kind: 'unreachable' });
 
     await signOut(app.context);
@@ -134,10 +134,10 @@ describe('deleteAccount', () => {
   it('returns approved and queued entries to confirmed, and signs out', async () => {
     const app = await createMemberApp();
     app.addEntries(buildEntry('2026-12-29 7:00', '15:00'));
-    app.api.decide(await app.submit(PREVIOUS_WEEK), { decision: 'approve' });
-    await app.sync();
+    app.api.decideSubmission(await app.submitPeriod(PREVIOUS_WEEK), { decision: 'approve' });
+    await app.syncCrew();
     app.api.failNext('createSubmission', { kind: 'timeout' });
-    await app.submit();
+    await app.submitPeriod();
     expect(app.listEntryStatuses()).toEqual(['approved', 'submitted']);
 
     await deleteAccount(app.context);
@@ -149,7 +149,7 @@ describe('deleteAccount', () => {
 
   it('completes when the revoked token expires the session first', async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
     app.api.interceptNext('deleteAccount', async (handle) => {
       await handle();
       await expireSession(app.context, getAccount(app.context)!);
@@ -163,7 +163,7 @@ describe('deleteAccount', () => {
 
   it("keeps another account's locks", async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
     await signOut(app.context);
     await app.signInAs(OTHER_EMAIL);
 
@@ -174,7 +174,7 @@ describe('deleteAccount', () => {
 
   it('changes nothing when the request fails', async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
     app.api.failNext('deleteAccount', { kind: 'timeout' });
 
     await expect(deleteAccount(app.context)).rejects.toThrow('timeout');
@@ -188,7 +188,7 @@ describe('clearCrewData', () => {
   it('leaves no account data on the phone', async () => {
     const app = await createMemberApp();
     await app.setOnline(false);
-    await app.submit();
+    await app.submitPeriod();
 
     await clearCrewData(app.context);
     await app.restart();

@@ -1,5 +1,7 @@
 import { listLocks, listUndecidedLocks } from '@/db/submissionLocks';
 import type { SubmissionLock } from '@/domain/crew/locks';
+import { isWaiting, type QueueItem } from '@/domain/crew/queue';
+import { doesPeriodOverlap } from '@/domain/crew/submission';
 import type { DateRange } from '@/domain/dates';
 
 import type { AppContext } from '../context';
@@ -19,6 +21,15 @@ export function listDetachedLocks(context: AppContext, range: DateRange | null):
   return listLocks(context.db, range)
     .filter(isDetached)
     .sort((a, b) => Date.parse(b.lastDate) - Date.parse(a.lastDate));
+}
+
+/** Returns an unsent item for `range` that waits for its account to sign in. */
+export function findDetachedItem(context: AppContext, range: DateRange): QueueItem | null {
+  const email = getAccount(context)?.email;
+  const waitingItems = context.submissionQueue.get().filter(isWaiting);
+  return (
+    waitingItems.find((item) => item.email !== email && doesPeriodOverlap(item, range)) ?? null
+  );
 }
 
 /** Unlocks at the user's request, for when they cannot sign in to the account that submitted. */

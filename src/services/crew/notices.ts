@@ -11,6 +11,7 @@ import { updateSession } from './session';
 export interface CrewNoticeSummary {
   /** Rejected or failed submissions that were neither resent nor dismissed. */
   recordsToFix: SubmissionRecord[];
+  /** Of the signed-in account, or of the one whose session expired. */
   waitingCount: number;
   pendingReviewCount: number;
   hasSessionExpired: boolean;
@@ -19,11 +20,14 @@ export interface CrewNoticeSummary {
 export function getCrewNotices(context: AppContext): CrewNoticeSummary {
   const { session, expiredEmail } = context.accountStore.get();
   const history = listHistory(context);
+  const records = session
+    ? history
+    : context.submissionQueue.get().filter((item) => item.email === expiredEmail);
   return {
     recordsToFix: history.filter(
       (record) => record.needsFix && !session?.dismissedRejectionIds.includes(record.id),
     ),
-    waitingCount: history.filter((record) => record.status === 'waiting').length,
+    waitingCount: records.filter((record) => record.status === 'waiting').length,
     pendingReviewCount: session && canReview(session.account) ? session.pendingReviewCount : 0,
     hasSessionExpired: expiredEmail !== null,
   };

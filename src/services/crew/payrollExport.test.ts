@@ -27,7 +27,7 @@ async function createReviewerApp(memberNames: string[]) {
       days: DATES.map((date) => ({ date, minutes: 500 })),
       totalMinutes: 1500,
     });
-    app.api.decide(id, { decision: 'approve' });
+    app.api.decideSubmission(id, { decision: 'approve' });
   }
   return app;
 }

@@ -1,4 +1,4 @@
-import { getMemberLabel, type MemberApprovedHours } from '@/domain/crew/review';
+import type { MemberApprovedHours } from '@/domain/crew/review';
 import { fillMissingDays, type Page } from '@/domain/crew/submission';
 import { type DateRange, listDates } from '@/domain/dates';
 import { formatDecimalHours, formatDuration } from '@/domain/duration';
@@ -62,7 +62,7 @@ export async function exportApprovedHours(context: AppContext, range: DateRange)
   const members = await fetchApprovedHours(context, range);
   if (members.length === 0) throw new NoApprovedHoursError(range);
   const collator = new Intl.Collator(language);
-  members.sort((a, b) => collator.compare(getMemberLabel(a), getMemberLabel(b)));
+  members.sort((a, b) => collator.compare(a.memberName, b.memberName));
   const headers = COLUMNS.map((column) => t(`review.payroll.columns.${column}`));
   const rows = members.map((member) => buildRow(member, range));
   await context.sharing.shareTextFile({

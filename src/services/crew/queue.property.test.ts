@@ -12,7 +12,7 @@ import { withdrawSubmission } from './withdrawSubmission';
 
 function decidePending(app: CrewApp, decision: 'approve' | 'reject') {
   const pending = app.api.listSubmissions().find(({ status }) => status === 'pending');
-  if (pending) app.api.decide(pending.id, { decision, comment: 'Comment' });
+  if (pending) app.api.decideSubmission(pending.id, { decision, comment: 'Comment' });
 }
 
 async function switchAccount(app: CrewApp, email: string) {
@@ -24,9 +24,9 @@ const ACTIONS: Record<string, (app: CrewApp) => unknown> = {
   addEntryAndSubmit(app) {
     const minute = app.listEntries().length;
     app.addEntries(buildEntry(`2027-01-05 7:${minute}`, `7:${minute + 1}`));
-    return app.submit();
+    return app.submitPeriod();
   },
-  submit: (app) => app.submit(),
+  submit: (app) => app.submitPeriod(),
   withdraw(app) {
     const record = listHistory(app.context).find(isUndecided);
     return record && withdrawSubmission(app.context, record.id);

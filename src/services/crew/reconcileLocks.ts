@@ -15,18 +15,18 @@ import type { LookupResult } from '@/domain/crew/submission';
 
 import { commitChange } from '../commitChange';
 import type { AppContext } from '../context';
+import { getLocalization } from '../localization';
 import { callApi } from './callApi';
 import { findQueueItem, releaseLocks } from './queue';
 import { getSession, updateSession } from './session';
 
-/** Unlocks entries whose queue item was lost before it was sent, and leaves a notice of that. */
-async function failLostSubmission(
+/** Unlocks entries that the server does not hold, and leaves a notice of that. */
+async function failLock(
   context: AppContext,
   account: Account,
   lock: SubmissionLock,
+  failureMessage: string | null,
 ): Promise<void> {
-  // Makes the server refuse the id, in case another phone still holds the queue item.
-  await callApi(context, account, (api) => api.withdrawSubmission(lock.submissionId));
   const failedItem: QueueItem = {
     id: lock.submissionId,
     userId: account.userId,
@@ -39,7 +39,7 @@ async function failLostSubmission(
     entryIds: [],
     mayBeOnServer: false,
     status: 'failed',
-    failureMessage: null,
+    failureMessage,
   };
   await context.submissionQueue.update((items) => [...items, failedItem]);
   releaseLocks(context, [lock.submissionId]);
@@ -58,18 +58,32 @@ async function applyResults(
 ): Promise<void> {
   const changedResults: LookupResult[] = [];
   const lostLocks: SubmissionLock[] = [];
+  const removedLocks: SubmissionLock[] = [];
   for (const result of results) {
     // Read again, because the user may have withdrawn or deleted it during the request.
     const lock = findLock(context.db, result.id);
     if (!lock || (result.status === 'pending' && lock.owner)) continue;
-    if (result.status !== 'unknown') changedResults.push(result);
+    if (result.status === 'removed') removedLocks.push(lock);
+    else if (result.status !== 'unknown') changedResults.push(result);
     // An unknown id without an owner stays locked: another account may have sent those hours.
     else if (lock.owner?.userId === account.userId) lostLocks.push(lock);
   }
   if (changedResults.length > 0) {
     commitChange(context, (db) => changedResults.forEach((item) => applyStatus(db, account, item)));
   }
-  for (const lock of lostLocks) await failLostSubmission(context, account, lock);
+  for (const lock of removedLocks) {
+    await failLock(
+      context,
+      account,
+      lock,
+      getLocalization(context).t('submissions.removedMessage'),
+    );
+  }
+  for (const lock of lostLocks) {
+    // Makes the server refuse the id, in case another phone still holds the queue item.
+    await callApi(context, account, (api) => api.withdrawSubmission(lock.submissionId));
+    await failLock(context, account, lock, null);
+  }
 }
 
 /** Makes locked entries follow the server's status for their submission id. */

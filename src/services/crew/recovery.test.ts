@@ -18,7 +18,7 @@ import { getSubmissionDraft } from './submitPeriod';
 async function createQueuedApp() {
   const app = await createMemberApp();
   await app.setOnline(false);
-  return { app, id: await app.submit() };
+  return { app, id: await app.submitPeriod() };
 }
 
 async function restoreEntries(app: CrewApp, entries: TimeEntry[]) {
@@ -87,7 +87,7 @@ describe('after a lost queue', () => {
   it('keeps the lock of a submission that the server received', async () => {
     const app = await createMemberApp();
     app.api.dropNextResponse('createSubmission');
-    await app.submit();
+    await app.submitPeriod();
 
     await corruptQueue(app);
 
@@ -99,7 +99,7 @@ describe('after a lost queue', () => {
 describe('after a restore', () => {
   it('applies the decision once the same account signs in', async () => {
     const oldApp = await createMemberApp();
-    oldApp.api.decide(await oldApp.submit(), { decision: 'approve' });
+    oldApp.api.decideSubmission(await oldApp.submitPeriod(), { decision: 'approve' });
     const app = await restoreOnNewPhone(oldApp);
     expect(listDetachedLocks(app.context, WEEK)).toHaveLength(1);
 
@@ -112,8 +112,8 @@ describe('after a restore', () => {
 
   it('attaches approved entries to the account that is already signed in', async () => {
     const oldApp = await createMemberApp();
-    oldApp.api.decide(await oldApp.submit(), { decision: 'approve' });
-    await oldApp.sync();
+    oldApp.api.decideSubmission(await oldApp.submitPeriod(), { decision: 'approve' });
+    await oldApp.syncCrew();
     const app = await createCrewApp(oldApp.api);
     await app.signInAs(MEMBER_EMAIL);
 
@@ -124,7 +124,7 @@ describe('after a restore', () => {
 
   it("keeps another account's entries locked until the user releases them", async () => {
     const oldApp = await createMemberApp();
-    await oldApp.submit();
+    await oldApp.submitPeriod();
     const app = await restoreOnNewPhone(oldApp);
     await app.signInAs(OTHER_EMAIL);
     expect(listDetachedLocks(app.context, WEEK)).toMatchObject([{ totalMinutes: 480 }]);
@@ -137,7 +137,7 @@ describe('after a restore', () => {
 
   it('releases a lock while signed out, without a request', async () => {
     const oldApp = await createMemberApp();
-    await oldApp.submit();
+    await oldApp.submitPeriod();
     const app = await restoreOnNewPhone(oldApp);
     const callCount = app.api.calls.length;
 
@@ -152,7 +152,7 @@ describe('after a restore', () => {
     const app = await restoreOnNewPhone(oldApp);
     await app.signInAs(MEMBER_EMAIL);
     await releaseFirstLock(app);
-    app.api.decide(await app.submit(), { decision: 'approve' });
+    app.api.decideSubmission(await app.submitPeriod(), { decision: 'approve' });
 
     await oldApp.setOnline(true);
 
@@ -162,7 +162,7 @@ describe('after a restore', () => {
   async function restoreBackupFromBeforeApproval() {
     const oldApp = await createMemberApp();
     const unsubmittedEntries = oldApp.listEntries();
-    oldApp.api.decide(await oldApp.submit(), { decision: 'approve' });
+    oldApp.api.decideSubmission(await oldApp.submitPeriod(), { decision: 'approve' });
     const app = await restoreOnNewPhone(oldApp, unsubmittedEntries);
     await app.signInAs(MEMBER_EMAIL);
     return app;
@@ -171,10 +171,32 @@ describe('after a restore', () => {
   it('reuses the id of an identical submission instead of duplicating it', async () => {
     const app = await restoreBackupFromBeforeApproval();
 
-    await app.submit();
+    await app.submitPeriod();
 
     expect(app.api.listSubmissions()).toHaveLength(1);
     expect(app.listEntryStatuses()).toEqual(['approved']);
+  });
+
+  it('omits the dates whose totals are already approved', async () => {
+    const app = await restoreBackupFromBeforeApproval();
+    app.addEntries(buildEntry('2027-01-09 8:00', '10:00'));
+    expect(getSubmissionDraft(app.context, WEEK).duplicateMinutes).toBe(480);
+
+    await app.submitPeriod();
+
+    expect(app.api.listSubmissions()).toMatchObject([{ totalMinutes: 480 }, { totalMinutes: 120 }]);
+  });
+
+  it('has nothing to submit when the backup holds a subset of the submitted dates', async () => {
+    const oldApp = await createMemberApp();
+    const mondayEntries = oldApp.listEntries();
+    oldApp.addEntries(buildEntry('2027-01-05 7:00', '14:30'));
+    await oldApp.submitPeriod();
+    const app = await restoreOnNewPhone(oldApp, mondayEntries);
+
+    await app.signInAs(MEMBER_EMAIL);
+
+    expect(getSubmissionDraft(app.context, WEEK).totalMinutes).toBe(0);
   });
 
   it('reports approved minutes that a different draft may duplicate', async () => {
@@ -200,7 +222,7 @@ describe('releaseDetachedLock', () => {
 
   it("leaves the signed-in account's own locks", async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
 
     await releaseFirstLock(app);
 

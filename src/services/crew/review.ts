@@ -1,5 +1,10 @@
 import type { Account } from '@/domain/crew/account';
-import type { ReviewDecision, ReviewQueuePage, ReviewSubmission } from '@/domain/crew/review';
+import type {
+  ReviewDecision,
+  ReviewDetail,
+  ReviewQueuePage,
+  ReviewSubmission,
+} from '@/domain/crew/review';
 import type { Page } from '@/domain/crew/submission';
 
 import type { AppContext } from '../context';
@@ -27,7 +32,7 @@ export async function fetchReviewSubmission(
   context: AppContext,
   account: Account,
   id: string,
-): Promise<ReviewSubmission | null> {
+): Promise<ReviewDetail | null> {
   try {
     return await callApi(context, account, (api) => api.getReviewSubmission(id));
   } catch (error) {

@@ -13,7 +13,7 @@ describe('submitPeriod', () => {
     const site = app.addSite({ rateCents: 4500 });
     app.addEntries(buildEntry('16:00', '17:30', { siteId: site.id, note: 'Gate code 1234' }));
 
-    const id = await app.submit({ start: '2027-01-04', end: '2027-01-05' });
+    const id = await app.submitPeriod({ start: '2027-01-04', end: '2027-01-05' });
 
     expect(app.api.calls.find((call) => call.name === 'createSubmission')?.args).toEqual([
       {
@@ -34,7 +34,7 @@ describe('submitPeriod', () => {
     const app = await createMemberApp();
     await app.setOnline(false);
 
-    const id = await app.submit();
+    const id = await app.submitPeriod();
 
     const [entry] = app.listEntries();
     expect(entry).toMatchObject({ status: 'submitted', submissionId: id, submittedMinutes: 480 });
@@ -55,7 +55,7 @@ describe('submitPeriod', () => {
       excludedEntryCount: 2,
     });
 
-    await app.submit();
+    await app.submitPeriod();
 
     expect(app.listEntryStatuses()).toEqual(['confirmed', 'submitted', 'unconfirmed', 'running']);
   });
@@ -63,7 +63,7 @@ describe('submitPeriod', () => {
   it('keeps the submitted minutes after the rounding rule changes', async () => {
     const app = await createMemberApp({ settings: { roundingMinutes: 15, roundingMode: 'up' } });
     app.addEntries(buildEntry('16:00', '16:01'));
-    await app.submit();
+    await app.submitPeriod();
 
     await updateSettings(app.context, { roundingMinutes: 0 });
 
@@ -93,27 +93,27 @@ describe('submitPeriod', () => {
 
   it('rejects a period that overlaps a pending submission', async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
     app.addEntries(buildEntry('16:00', '17:00'));
 
-    await expect(app.submit()).rejects.toMatchObject({ reason: 'overlap' });
+    await expect(app.submitPeriod()).rejects.toMatchObject({ reason: 'overlap' });
   });
 
   it('rejects a signed-out user', async () => {
     const app = await createCrewApp();
     app.addEntries(buildEntry('7:00', '15:00'));
 
-    await expect(app.submit()).rejects.toMatchObject({ reason: 'notMember' });
+    await expect(app.submitPeriod()).rejects.toMatchObject({ reason: 'notMember' });
   });
 
   it('sends only the entries added after an approval', async () => {
     const app = await createMemberApp();
-    app.api.decide(await app.submit(), { decision: 'approve' });
-    await app.sync();
+    app.api.decideSubmission(await app.submitPeriod(), { decision: 'approve' });
+    await app.syncCrew();
     app.addEntries(buildEntry('16:00', '17:00'));
     expect(getSubmissionDraft(app.context, WEEK).isAdditional).toBe(true);
 
-    await app.submit();
+    await app.submitPeriod();
 
     expect(app.api.listSubmissions().map((item) => item.totalMinutes)).toEqual([480, 60]);
     expect(app.listEntryStatuses()).toEqual(['approved', 'submitted']);
@@ -123,9 +123,9 @@ describe('submitPeriod', () => {
     const app = await createMemberApp();
     app.disk.isFull.set(true);
 
-    await expect(app.submit()).rejects.toThrow(StorageWriteError);
+    await expect(app.submitPeriod()).rejects.toThrow(StorageWriteError);
     app.disk.isFull.set(false);
-    await app.sync();
+    await app.syncCrew();
 
     expect(app.listEntryStatuses()).toEqual(['confirmed']);
     expect(app.api.listSubmissions()).toEqual([]);

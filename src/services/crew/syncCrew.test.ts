@@ -1,8 +1,9 @@
 import type { ApiFailure } from '@/api/apiFailure';
 import { buildEntry } from '@test/builders';
-import { createCrewApp, createMemberApp, MEMBER_EMAIL, OTHER_EMAIL } from '@test/crewApp';
+import { createCrewApp, createMemberApp, MEMBER_EMAIL, OTHER_EMAIL, WEEK } from '@test/crewApp';
 
 import { signOut } from './account';
+import { findDetachedItem } from './detachedLocks';
 import { listHistory } from './history';
 import { dismissRecord, getCrewNotices } from './notices';
 import { leaveOrganization } from './organization';
@@ -14,7 +15,7 @@ describe('sending the queue', () => {
   it('waits offline and sends on reconnection', async () => {
     const app = await createMemberApp();
     await app.setOnline(false);
-    await app.submit();
+    await app.submitPeriod();
     expect(app.listRecordStatuses()).toEqual(['waiting']);
 
     await app.setOnline(true);
@@ -25,7 +26,7 @@ describe('sending the queue', () => {
   it('keeps the queue across a restart', async () => {
     const app = await createMemberApp();
     await app.setOnline(false);
-    const id = await app.submit();
+    const id = await app.submitPeriod();
 
     await app.restart();
     await app.setOnline(true);
@@ -36,11 +37,11 @@ describe('sending the queue', () => {
   it('resends the same id after a lost response', async () => {
     const app = await createMemberApp();
     app.api.dropNextResponse('createSubmission');
-    const id = await app.submit();
+    const id = await app.submitPeriod();
     expect(app.listRecordStatuses()).toEqual(['waiting']);
-    app.api.decide(id, { decision: 'approve' });
+    app.api.decideSubmission(id, { decision: 'approve' });
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(app.api.listSubmissions()).toHaveLength(1);
     expect(app.listEntryStatuses()).toEqual(['approved']);
@@ -54,7 +55,7 @@ describe('sending the queue', () => {
     const app = await createMemberApp();
     app.api.failNext('createSubmission', failure);
 
-    await app.submit();
+    await app.submitPeriod();
 
     expect(app.listRecordStatuses()).toEqual(['waiting']);
     expect(app.listEntryStatuses()).toEqual(['submitted']);
@@ -66,7 +67,7 @@ describe('sending the queue', () => {
     try {
       const failure = { kind: 'temporary', message: 'Wait.', retryAfterMs: 30_000 } as const;
       app.api.failNext('createSubmission', failure);
-      await app.submit();
+      await app.submitPeriod();
 
       await jest.advanceTimersByTimeAsync(29_999);
       expect(app.listRecordStatuses()).toEqual(['waiting']);
@@ -81,8 +82,8 @@ describe('sending the queue', () => {
     const app = await createMemberApp();
     app.api.refuseNext('createSubmission', 'plan_inactive');
 
-    await app.submit();
-    await app.sync();
+    await app.submitPeriod();
+    await app.syncCrew();
 
     expect(app.listEntryStatuses()).toEqual(['confirmed']);
     expect(listHistory(app.context)).toMatchObject([
@@ -93,9 +94,9 @@ describe('sending the queue', () => {
   it('replaces a refused item when its period is submitted again', async () => {
     const app = await createMemberApp();
     app.api.refuseNext('createSubmission', 'plan_inactive');
-    await app.submit();
+    await app.submitPeriod();
 
-    await app.submit();
+    await app.submitPeriod();
 
     expect(app.listRecordStatuses()).toEqual(['pending']);
   });
@@ -103,7 +104,7 @@ describe('sending the queue', () => {
   it('after a 401 sends the item only as the account that queued it', async () => {
     const app = await createMemberApp();
     app.api.revokeTokens();
-    await app.submit();
+    await app.submitPeriod();
     expect(getAccount(app.context)).toBeNull();
 
     await app.signInAs(OTHER_EMAIL);
@@ -120,9 +121,9 @@ describe('sending the queue', () => {
 describe('applying decisions', () => {
   it('returns rejected entries to confirmed', async () => {
     const app = await createMemberApp();
-    app.api.decide(await app.submit(), REJECTION);
+    app.api.decideSubmission(await app.submitPeriod(), REJECTION);
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(app.listEntries()).toMatchObject([
       { status: 'confirmed', submissionId: null, submittedMinutes: null },
@@ -131,28 +132,28 @@ describe('applying decisions', () => {
 
   it('does not approve an unsubmitted entry on the same date', async () => {
     const app = await createMemberApp();
-    app.api.decide(await app.submit(), { decision: 'approve' });
+    app.api.decideSubmission(await app.submitPeriod(), { decision: 'approve' });
     app.addEntries(buildEntry('16:00', '17:00'));
 
-    await app.sync();
+    await app.syncCrew();
 
     expect(app.listEntryStatuses()).toEqual(['approved', 'confirmed']);
   });
 
   it('does not apply an earlier rejection to a resubmission', async () => {
     const app = await createMemberApp();
-    app.api.decide(await app.submit(), REJECTION);
-    await app.sync();
+    app.api.decideSubmission(await app.submitPeriod(), REJECTION);
+    await app.syncCrew();
 
-    await app.submit();
-    await app.sync();
+    await app.submitPeriod();
+    await app.syncCrew();
 
     expect(app.listEntryStatuses()).toEqual(['submitted']);
   });
 
   it('unlocks pending entries after leaving the organization', async () => {
     const app = await createMemberApp();
-    await app.submit();
+    await app.submitPeriod();
 
     await leaveOrganization(app.context);
     await app.waitUntilIdle();
@@ -164,7 +165,7 @@ describe('applying decisions', () => {
 describe('sync triggers', () => {
   it('syncs on a push message', async () => {
     const app = await createMemberApp({ isForeground: true });
-    app.api.decide(await app.submit(), { decision: 'approve' });
+    app.api.decideSubmission(await app.submitPeriod(), { decision: 'approve' });
 
     app.device.push.deliverMessage({ type: 'ready' });
     await app.waitUntilIdle();
@@ -174,7 +175,7 @@ describe('sync triggers', () => {
 
   it('polls on foreground without a push message', async () => {
     const app = await createMemberApp();
-    app.api.decide(await app.submit(), { decision: 'approve' });
+    app.api.decideSubmission(await app.submitPeriod(), { decision: 'approve' });
 
     app.device.appState.setForeground(true);
     await app.waitUntilIdle();
@@ -211,10 +212,32 @@ describe('sync triggers', () => {
 describe('notices', () => {
   async function createRejectedApp() {
     const app = await createMemberApp();
-    app.api.decide(await app.submit(), REJECTION);
-    await app.sync();
+    app.api.decideSubmission(await app.submitPeriod(), REJECTION);
+    await app.syncCrew();
     return app;
   }
+
+  it('lists a pending submission that was removed with the membership', async () => {
+    const app = await createMemberApp();
+    await app.submitPeriod();
+
+    await leaveOrganization(app.context);
+    await app.syncCrew();
+
+    expect(getCrewNotices(app.context).recordsToFix).toMatchObject([
+      { totalMinutes: 480, comment: expect.stringContaining('membership ended') },
+    ]);
+  });
+
+  it('reports the unsent submission of an expired session', async () => {
+    const app = await createMemberApp();
+    app.api.revokeTokens();
+
+    await app.submitPeriod();
+
+    expect(getCrewNotices(app.context)).toMatchObject({ hasSessionExpired: true, waitingCount: 1 });
+    expect(findDetachedItem(app.context, WEEK)).toMatchObject({ email: MEMBER_EMAIL });
+  });
 
   it('lists a rejection until its period is resubmitted', async () => {
     const app = await createRejectedApp();
@@ -222,7 +245,7 @@ describe('notices', () => {
       { comment: REJECTION.comment },
     ]);
 
-    await app.submit();
+    await app.submitPeriod();
 
     expect(getCrewNotices(app.context).recordsToFix).toEqual([]);
   });
@@ -244,7 +267,7 @@ describe('notices', () => {
     const app = await createMemberApp();
     Object.assign(app.api.accountsByEmail.get(MEMBER_EMAIL)!, { role, planStatus });
 
-    await app.submit();
+    await app.submitPeriod();
 
     expect(getCrewNotices(app.context).pendingReviewCount).toBe(expected);
   });

@@ -6,7 +6,7 @@ describe('withdrawSubmission', () => {
   it('deletes a pending submission and unlocks its entries', async () => {
     const app = await createMemberApp();
 
-    await withdrawSubmission(app.context, await app.submit());
+    await withdrawSubmission(app.context, await app.submitPeriod());
 
     expect(app.api.listSubmissions()).toEqual([]);
     expect(app.listRecordStatuses()).toEqual([]);
@@ -18,7 +18,7 @@ describe('withdrawSubmission', () => {
     await app.setOnline(false);
     const callCount = app.api.calls.length;
 
-    await withdrawSubmission(app.context, await app.submit());
+    await withdrawSubmission(app.context, await app.submitPeriod());
 
     expect(app.api.calls).toHaveLength(callCount);
     expect(app.listRecordStatuses()).toEqual([]);
@@ -29,7 +29,7 @@ describe('withdrawSubmission', () => {
     const app = await createMemberApp();
     app.api.dropNextResponse('createSubmission');
 
-    await withdrawSubmission(app.context, await app.submit());
+    await withdrawSubmission(app.context, await app.submitPeriod());
     await app.waitUntilIdle();
 
     expect(app.api.listSubmissions()).toEqual([]);
@@ -37,7 +37,7 @@ describe('withdrawSubmission', () => {
 
   it('keeps the lock when the server cannot confirm', async () => {
     const app = await createMemberApp();
-    const id = await app.submit();
+    const id = await app.submitPeriod();
     app.api.failNext('withdrawSubmission', { kind: 'unreachable' });
 
     await expect(withdrawSubmission(app.context, id)).rejects.toThrow('unreachable');
@@ -47,7 +47,7 @@ describe('withdrawSubmission', () => {
 
   it('unlocks at the next sync after a lost response', async () => {
     const app = await createMemberApp();
-    const id = await app.submit();
+    const id = await app.submitPeriod();
     app.api.dropNextResponse('withdrawSubmission');
 
     await expect(withdrawSubmission(app.context, id)).rejects.toThrow('timeout');
@@ -58,8 +58,8 @@ describe('withdrawSubmission', () => {
 
   it('applies an approval that came first', async () => {
     const app = await createMemberApp();
-    const id = await app.submit();
-    app.api.decide(id, { decision: 'approve' });
+    const id = await app.submitPeriod();
+    app.api.decideSubmission(id, { decision: 'approve' });
 
     await expect(withdrawSubmission(app.context, id)).rejects.toMatchObject({
       failure: { code: 'already_decided' },
@@ -72,7 +72,7 @@ describe('withdrawSubmission', () => {
   it('cancels a submission whose request is in flight', async () => {
     const app = await createMemberApp();
     await app.setOnline(false);
-    const id = await app.submit();
+    const id = await app.submitPeriod();
     app.api.interceptNext('createSubmission', async (handle) => {
       await withdrawSubmission(app.context, id);
       return handle();
