@@ -14,7 +14,7 @@ import { ensureEntriesLocked, removeQueueItems } from './queue';
 import { getAccount } from './session';
 import { requestSync } from './syncCrew';
 
-export class CannotSubmitError extends AppError {
+class CannotSubmitError extends AppError {
   constructor(readonly reason: 'notMember' | 'noHours' | 'hoursChanged' | 'overlap') {
     super(`Period cannot be submitted: ${reason}`);
   }
