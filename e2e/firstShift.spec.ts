@@ -58,3 +58,13 @@ test.describe('a new user records an 8:00 entry with two taps on Confirm', () =>
     await expect(app.getButton(expectedRow)).toHaveCount(1);
   });
 });
+
+test('the first launch links to restoring a backup', async ({ app, page }) => {
+  await app.open();
+
+  await app.pressButton('Restore a backup');
+
+  await expect(
+    page.getByRole('heading', { name: app.t('backup.title'), exact: true }),
+  ).toBeVisible();
+});

@@ -15,7 +15,7 @@ function qualifyTime(time: string) {
   return time.includes(' ') ? time : `${DATE} ${time}`;
 }
 
-export function toTimestamp(time: string) {
+function toTimestamp(time: string) {
   return parseTime(qualifyTime(time));
 }
 

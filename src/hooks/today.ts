@@ -9,7 +9,6 @@ import { toZonedTime } from '@/services/time';
 import {
   findSelectableSite,
   getTodayOverview,
-  type SiteSuggestion,
   type TodayOverview,
 } from '@/services/today/todayOverview';
 
@@ -17,7 +16,7 @@ import { useAppContext } from './appContext';
 import { useLocalQuery } from './localData';
 import { useClockValue, useNow, useToday } from './time';
 
-export type { SiteSuggestion, TodayOverview };
+export type { TodayOverview };
 
 export interface ClockLocalization extends Localization {
   /** The current time, truncated to the minute. */

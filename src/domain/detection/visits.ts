@@ -125,7 +125,7 @@ export function isEndedByExpiry(visit: Visit): boolean {
 }
 
 /** Whether the site's region changed during `visit` and the phone was outside the new one. */
-export function isInvalidated(visit: Visit): boolean {
+function isInvalidated(visit: Visit): boolean {
   return visit.exit?.signal === 'reset';
 }
 

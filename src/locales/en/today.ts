@@ -6,6 +6,7 @@ export const today = {
     noTrailTitle: 'No location trail',
     noTrailBody: 'Only your jobsite pins are saved',
     crewCode: 'I have a crew code',
+    restoreBackup: 'Restore a backup',
   },
   offClock: {
     title: 'Off the clock',

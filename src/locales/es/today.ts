@@ -8,6 +8,7 @@ export const today: Messages['today'] = {
     noTrailTitle: 'Sin rastro de ubicación',
     noTrailBody: 'Solo se guarda dónde están tus obras',
     crewCode: 'Tengo un código de cuadrilla',
+    restoreBackup: 'Restaurar una copia de seguridad',
   },
   offClock: {
     title: 'Fuera de turno',

@@ -59,6 +59,12 @@ export function FirstLaunch({ onClockIn }: { onClockIn: () => void }): ReactElem
             onPress={() => navigation.navigate('JoinOrganization')}
           />
         )}
+        <ListRow
+          icon="archive"
+          tone="warning"
+          title={t('today.firstLaunch.restoreBackup')}
+          onPress={() => navigation.navigate('Backup')}
+        />
       </ListGroup>
     </>
   );

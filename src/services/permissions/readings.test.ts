@@ -1,6 +1,6 @@
 import { INITIAL_POSITION } from '@dev/fakes/location';
 import { FRESH_INSTALL_PERMISSIONS } from '@dev/fakes/permissions';
-import { answerDialogs } from '@test/permissionDialogs';
+import { mockPermissionDialogs } from '@test/permissionDialogs';
 import { createTestApp } from '@test/testApp';
 
 import {
@@ -20,7 +20,7 @@ describe.each([
     ['locationApproximate', { isLocationPrecise: false }],
   ] as const)('rejects with %s and shows no dialog', async (problem, permissions) => {
     const app = await createTestApp({ permissions });
-    const dialogNames = answerDialogs(app);
+    const dialogNames = mockPermissionDialogs(app);
 
     await expect(read(app.context)).rejects.toMatchObject({ problem });
     expect(dialogNames).toEqual([]);
@@ -28,7 +28,7 @@ describe.each([
 
   it('rejects when the dialog is denied', async () => {
     const app = await createTestApp({ permissions: FRESH_INSTALL_PERMISSIONS });
-    answerDialogs(app, ['foregroundLocation']);
+    mockPermissionDialogs(app, ['foregroundLocation']);
 
     await expect(read(app.context)).rejects.toMatchObject({ problem: 'locationDenied' });
   });
@@ -37,7 +37,7 @@ describe.each([
 describe('readCurrentPosition', () => {
   it('requests foreground location only', async () => {
     const app = await createTestApp({ permissions: FRESH_INSTALL_PERMISSIONS });
-    const dialogNames = answerDialogs(app);
+    const dialogNames = mockPermissionDialogs(app);
 
     expect(await readCurrentPosition(app.context)).toEqual(INITIAL_POSITION);
     expect(dialogNames).toEqual(['foregroundLocation']);

@@ -1,5 +1,5 @@
 import { FRESH_INSTALL_PERMISSIONS } from '@dev/fakes/permissions';
-import { answerDialogs } from '@test/permissionDialogs';
+import { mockPermissionDialogs } from '@test/permissionDialogs';
 import { createTestApp } from '@test/testApp';
 
 import { fixPermissionProblem, requestPermissions } from './requests';
@@ -7,7 +7,7 @@ import { fixPermissionProblem, requestPermissions } from './requests';
 describe('requestPermissions', () => {
   it('requests foreground location, background location and notifications in that order', async () => {
     const app = await createTestApp({ permissions: FRESH_INSTALL_PERMISSIONS });
-    const dialogNames = answerDialogs(app);
+    const dialogNames = mockPermissionDialogs(app);
 
     await requestPermissions(app.context);
 
@@ -17,7 +17,7 @@ describe('requestPermissions', () => {
   it('skips the background request after foreground location is denied', async () => {
     const app = await createTestApp({ permissions: FRESH_INSTALL_PERMISSIONS });
     const request = jest.spyOn(app.context.permissions, 'request');
-    answerDialogs(app, ['foregroundLocation']);
+    mockPermissionDialogs(app, ['foregroundLocation']);
 
     await requestPermissions(app.context);
 
@@ -28,7 +28,7 @@ describe('requestPermissions', () => {
     const app = await createTestApp({ permissions: FRESH_INSTALL_PERMISSIONS, isForeground: true });
     const site = app.addSite();
     await app.waitUntilIdle();
-    answerDialogs(app);
+    mockPermissionDialogs(app);
 
     await requestPermissions(app.context);
     await app.waitUntilIdle();
@@ -40,7 +40,7 @@ describe('requestPermissions', () => {
 describe('fixPermissionProblem', () => {
   it('shows only the dialog of the problem while it is requestable', async () => {
     const app = await createTestApp({ permissions: FRESH_INSTALL_PERMISSIONS });
-    const dialogNames = answerDialogs(app, ['notifications']);
+    const dialogNames = mockPermissionDialogs(app, ['notifications']);
 
     await fixPermissionProblem(app.context, 'notificationsOff');
 
