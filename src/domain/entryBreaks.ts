@@ -5,10 +5,10 @@ import {
   truncateToMinute,
   type ZonedTime,
 } from './dates';
-import { getDurationMs, type Interval } from './detection/interval';
 import type { Break } from './entry';
 import type { EntryDraft } from './entryDraft';
 import { findLongestInterval, listGaps } from './entryGaps';
+import { getDurationMs, type Interval } from './interval';
 import { addCalendarDays } from './timeEditing';
 
 const DEFAULT_BREAK_MS = 30 * MINUTE_MS;

@@ -6,12 +6,12 @@ import {
   truncateToMinute,
   type ZonedTime,
 } from './dates';
-import { getDurationMs, type Interval } from './detection/interval';
 import { clipBreaks, type TimeEntry } from './entry';
 import type { EntryDraft } from './entryDraft';
 import { findLongestInterval, listGaps } from './entryGaps';
 import { changeStartDate, hasValidDuration, type TimeContext } from './entryTimeEdits';
 import type { EntryViolation } from './entryValidation';
+import { getDurationMs, type Interval } from './interval';
 import { addCalendarDays, setInstant } from './timeEditing';
 
 /** How far before and after a draft a free interval is searched for. */

@@ -7,8 +7,8 @@ import {
   type Timestamp,
   truncateToMinute,
 } from './dates';
-import { getDurationMs, type Interval, subtractIntervals } from './detection/interval';
 import type { TimeContext } from './entryTimeEdits';
+import { getDurationMs, type Interval, subtractIntervals } from './interval';
 
 const DEFAULT_START_HOUR = 8;
 const DEFAULT_END_HOUR = 16;

@@ -1,6 +1,6 @@
 import type { TimeEntry } from '../entry';
 import { MAX_ABSENCE_MS, MIN_STOP_MS, MIN_VISIT_MS } from './constants';
-import { getDurationMs, getGap, getOverlapMs } from './interval';
+import { getDurationMs, getGap, getOverlapMs } from '../interval';
 import { isHandled, isRecordedBy, type RecordedInterval, toRecordedInterval } from './recordedTime';
 import { mergeVisits, type Visit } from './visits';
 

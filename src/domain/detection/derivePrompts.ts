@@ -2,7 +2,7 @@ import type { Timestamp } from '../dates';
 import { MAX_ENTRY_MS } from '../entryValidation';
 import { JITTER_MS, MAX_ABSENCE_MS, MIN_VISIT_MS, PROMPT_TTL_MS } from './constants';
 import { getStoredDurationMs, resolveEndTime } from './endTime';
-import { getDurationMs, getOverlapMs, type Interval, isOpen } from './interval';
+import { getDurationMs, getOverlapMs, type Interval, isOpen } from '../interval';
 import type { AbsencePrompt, ArrivalPrompt, Prompt, SwitchPrompt, VisitPrompt } from './prompt';
 import {
   createAbsencePrompt,

@@ -7,7 +7,7 @@ import {
   getOverlapMs,
   type Interval,
   subtractIntervals,
-} from './interval';
+} from '../interval';
 import { isDismissed, type Visit } from './visits';
 
 /** The time that one entry accounts for. */

@@ -3,7 +3,7 @@ import type { TimeEntry } from '../entry';
 import { MAX_ENTRY_MS } from '../entryValidation';
 import { LONG_SHIFT_MS, MAX_ABSENCE_MS, MIN_VISIT_MS } from './constants';
 import { type EndTime, getStoredDurationMs, resolveEndTime } from './endTime';
-import { getDurationMs, getOverlapMs, isOpen } from './interval';
+import { getDurationMs, getOverlapMs, isOpen } from '../interval';
 import { isDismissed, isEndedByExpiry, type Visit } from './visits';
 
 /** The running entry, matched with the phone's visits. */

@@ -4,7 +4,7 @@ import type { Timestamp } from '../dates';
 import type { Site } from '../site';
 import { JITTER_MS, LONG_SHIFT_MS, MAX_DELIVERY_DELAY_MS, PRESENCE_TTL_MS } from './constants';
 import { type DetectionEvent, isDetectable } from './detectionEvent';
-import { getDurationMs, getGap, type Interval, isOpen } from './interval';
+import { getDurationMs, getGap, type Interval, isOpen } from '../interval';
 import { areDistant } from './regions';
 
 export interface Absence extends Interval {

@@ -1,8 +1,8 @@
 import { setEventsHandled } from '@/db/detectionEvents';
-import { isOpen } from '@/domain/detection/interval';
 import { isRecordedBy, toRecordedInterval } from '@/domain/detection/recordedTime';
 import { listEnterIds } from '@/domain/detection/visits';
 import type { TimeEntry } from '@/domain/entry';
+import { isOpen } from '@/domain/interval';
 
 import type { AppContext } from '../context';
 import { loadTimeline } from './prompts';

@@ -1,4 +1,4 @@
-import type { Timestamp } from '../dates';
+import type { Timestamp } from './dates';
 
 export interface Interval {
   start: Timestamp;
