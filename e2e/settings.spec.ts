@@ -50,7 +50,7 @@ test('Retry opens the stored entries once the cause of a failed start is gone', 
   await app.open({ entries: [buildEntry('7:00', '15:00')] });
   const settingsJson = await page.evaluate(() => localStorage['settings.v1']);
   await page.evaluate(() => localStorage.setItem('settings.v1', '{'));
-  await page.reload();
+  await page.goto('/');
   await app.getText("Your hours couldn't be opened").waitFor();
 
   await page.evaluate((json) => localStorage.setItem('settings.v1', json), settingsJson);

@@ -53,7 +53,7 @@ export const settingsScenes: Scenes = {
   'recovery-startup': async (app) => {
     await app.open();
     await app.page.evaluate(() => localStorage.setItem('settings.v1', '{'));
-    await app.page.reload();
+    await app.page.goto('/');
     await app.getText(app.t('errors.recovery.startupTitle')).waitFor();
   },
 };
