@@ -26,7 +26,7 @@ test('blocks an overlap, names the other entry and offers a time that fits', asy
   await setEntryTime(app, 'end', '13:00');
 
   await expect(page.getByRole('alert')).toContainText(
-    /This overlaps another entry.*Harbor Lofts, Mon 8:00\sAM – 12:00\sPM/,
+    /This overlaps another entry.*Harbor Lofts, Mon 8:00\sAM\s– 12:00\sPM/,
   );
   await expect(app.getButton('Confirm entry')).toBeDisabled();
   await expect(app.getButton('Save for later')).toBeDisabled();

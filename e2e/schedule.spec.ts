@@ -19,7 +19,7 @@ test('a planned week shows on Today and raises a reminder', async ({ app }) => {
 test('an overlapping copy is named and can be skipped', async ({ app }) => {
   await openSchedule(app, { plannedShifts: [WEDNESDAY_SHIFT] });
   await draftWorkweek(app);
-  await expect(app.getText(/^Harbor Lofts\sWed, Jan 13, 7:00\sAM – 3:30\sPM$/)).toBeVisible();
+  await expect(app.getText(/^Harbor Lofts\sWed, Jan 13, 7:00\sAM\s– 3:30\sPM$/)).toBeVisible();
   await expect(app.getButton('Save 5 shifts')).toBeDisabled();
 
   await app.pressButton('Skip Wednesday, Jan 13');

@@ -59,7 +59,6 @@ export function useClockLocalization(): ClockLocalization {
     formatClockTime: (at) => formatClockTime(context, at, now),
     formatClockDate: (at) =>
       localization.formatDate(toLocalDate(toZonedTime(context.clock, at)), 'short'),
-    formatClockRange: (start, end) =>
-      formatClockRange(context, start, end).replace(/([^–]) /g, '$1\u00A0'),
+    formatClockRange: (start, end) => formatClockRange(context, start, end),
   };
 }

@@ -28,11 +28,28 @@ describe('formatDateRange', () => {
 
 describe('formatTime', () => {
   it('uses the offset of the value, not of the process', () => {
-    expect(english.formatTime(parseZonedTime('15:32', 'Asia/Kolkata'))).toMatch(/^3:32\sPM$/);
+    expect(english.formatTime(parseZonedTime('15:32', 'Asia/Kolkata'))).toBe('3:32\u00A0PM');
   });
 
   it('follows a 24-hour clock setting', () => {
     expect(spanish.formatTime(parseZonedTime('15:32'))).toBe('15:32');
+  });
+});
+
+describe('formatTimeRange', () => {
+  it('can wrap only after the dash', () => {
+    const text = english.formatTimeRange(parseZonedTime('7:02'), parseZonedTime('15:32'));
+    expect(text.split(' ')).toEqual(['7:02\u00A0AM\u00A0–', '3:32\u00A0PM']);
+  });
+});
+
+describe('formatMinutes', () => {
+  it.each([
+    [45, '45\u00A0min'],
+    [120, '2\u00A0h'],
+    [125, '2\u00A0h\u00A05\u00A0min'],
+  ])('formats %d minutes as %s, with no-break spaces', (minutes, expected) => {
+    expect(english.formatMinutes(minutes)).toBe(expected);
   });
 });
 

@@ -38,13 +38,20 @@ export interface Formatters {
   formatDate(date: LocalDate, style: DateStyle): string;
   /** `Jan 4 – 10` or `Dec 28 – Jan 3`; with the style `monthDayYear`, `Jan 4 – 10, 2027`. */
   formatDateRange(range: DateRange, style?: 'monthDay' | 'monthDayYear'): string;
+  /** `3:32 PM`, with no-break spaces. */
   formatTime(time: ZonedTime): string;
+  /** `7:02 AM – 3:32 PM`, which can wrap only after the dash. */
   formatTimeRange(start: ZonedTime, end: ZonedTime): string;
-  /** A duration with units, for use in a sentence: `45 min`, `2 h 5 min`. */
+  /** A duration with units and no-break spaces, for use in a sentence: `45 min`, `2 h 5 min`. */
   formatMinutes(minutes: number): string;
   formatMoney(cents: number, currency: string): string;
   /** Meters, or feet to the nearest 10, by the phone's measurement system. */
   formatDistance(meters: number): string;
+}
+
+/** Replaces each space with a no-break space, except the one after the dash of a range. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00A0').replace('–\u00A0', '– ');
 }
 
 export function createFormatters(
@@ -83,18 +90,19 @@ export function createFormatters(
   }
 
   function formatTime({ at, offsetMinutes }: ZonedTime): string {
-    return timeFormat.format(at + offsetMinutes * MINUTE_MS);
+    return preventLineBreaks(timeFormat.format(at + offsetMinutes * MINUTE_MS));
   }
 
   function formatTimeRange(start: ZonedTime, end: ZonedTime): string {
-    return `${formatTime(start)} – ${formatTime(end)}`;
+    return preventLineBreaks(`${formatTime(start)} – ${formatTime(end)}`);
   }
 
   function formatMinutes(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / 60);
     const minutes = totalMinutes % 60;
-    if (hours === 0) return t('formats.minutes', { minutes });
-    return t(minutes === 0 ? 'formats.hours' : 'formats.hoursAndMinutes', { hours, minutes });
+    if (hours === 0) return preventLineBreaks(t('formats.minutes', { minutes }));
+    const messageKey = minutes === 0 ? 'formats.hours' : 'formats.hoursAndMinutes';
+    return preventLineBreaks(t(messageKey, { hours, minutes }));
   }
 
   function formatMoney(cents: number, currency: string): string {

@@ -6,6 +6,7 @@ import { type DateRange, isDateInRange } from '@/domain/dates';
 import { getNextPayPeriod, getPayPeriod, getPreviousPayPeriod } from '@/domain/payPeriod';
 import { useSettings } from '@/hooks/settings';
 import { useToday } from '@/hooks/time';
+import { preventLineBreaks } from '@/locales/formatters';
 import { useLocalization } from '@/locales/LocalizationContext';
 
 interface PeriodNavigatorProps {
@@ -23,13 +24,9 @@ export function PeriodNavigator({ range, onChange }: PeriodNavigatorProps): Reac
     onChange(period);
   }
 
-  // No-break spaces leave the space after the dash as the only place to wrap.
-  const rangeText = formatDateRange(range, 'monthDayYear')
-    .replaceAll(' ', '\u00A0')
-    .replace('–\u00A0', '– ');
   const dates = (
     <Text weight="semibold" align="center">
-      {rangeText}
+      {preventLineBreaks(formatDateRange(range, 'monthDayYear'))}
     </Text>
   );
   return (

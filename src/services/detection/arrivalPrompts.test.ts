@@ -157,7 +157,9 @@ describe('visit prompt', () => {
     await app.enterSite(SITE_A, '7:02');
     await app.exitSite(SITE_A, '15:30');
     app.setTime('15:33');
-    expect(app.listPresentedTitles()).toEqual(['Worked at A, 7:02 AM – 3:30 PM?']);
+    expect(app.listPresentedTitles()).toEqual([
+      expect.stringMatching(/^Worked at A, 7:02\sAM\s– 3:30\sPM\?$/),
+    ]);
 
     await app.tapNotification(app.getPromptId('visit'), '18:00');
     expect(app.formatEntries()).toEqual(['A 7:02-15:30']);

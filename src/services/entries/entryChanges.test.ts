@@ -153,7 +153,7 @@ it('names the conflicting entry in the message of an overlap', () => {
   const error = new InvalidEntryError(violation, app.addSite({ name: 'Harbor Lofts' }));
 
   expect(error.getUserMessage(getLocalization(app.context))).toMatch(
-    /^This overlaps another entry: Harbor Lofts, Mon 8:00\sAM – 12:00\sPM$/,
+    /^This overlaps another entry: Harbor Lofts, Mon 8:00\sAM\s– 12:00\sPM$/,
   );
 });
 

@@ -33,7 +33,7 @@ it('schedules a reminder with clock times at the lead time', async () => {
     {
       deliverAt: parseTime('6:30'),
       title: expect.stringMatching(/^Maple Remodel at 7:00\sAM$/),
-      body: expect.stringMatching(/Mon, Jan 4, 7:00\sAM – 3:00\sPM$/),
+      body: expect.stringMatching(/Mon, Jan 4, 7:00\sAM\s– 3:00\sPM$/),
     },
   ]);
 });
