@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { blendColors, radius, spacing, type Spacing, type Tone, useTheme } from '@/theme';
 
@@ -32,7 +32,8 @@ export function Card({
   const { colors, shadows, getCardGradient } = useTheme();
   const borderRadius = hero ? radius.hero : radius.card;
   const defaultPadding = hero ? HERO_PADDING : spacing.lg;
-  const cardStyle = [
+  // Flattened, or in a browser the inline `padding` overrides a one-sided padding in `style`.
+  const cardStyle = StyleSheet.flatten([
     {
       borderRadius,
       gap: spacing[gap],
@@ -42,7 +43,7 @@ export function Card({
     },
     tone && { borderWidth: 1, borderColor: blendColors(colors[tone], colors.card, 0.18) },
     style,
-  ];
+  ]);
   const background = tone && (
     <GradientFill diagonal colors={getCardGradient(colors[tone])} borderRadius={borderRadius - 1} />
   );

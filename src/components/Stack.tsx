@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type Spacing } from '@/theme';
 
@@ -23,11 +23,12 @@ export function Stack({
   return (
     <View
       {...viewProps}
-      style={[
+      // Flattened, or in a browser the inline `gap` overrides a `rowGap` or `columnGap` in `style`.
+      style={StyleSheet.flatten([
         { gap: spacing[gap], alignItems: align, justifyContent: justify },
         flex && { flex: 1 },
         style,
-      ]}
+      ])}
     />
   );
 }
