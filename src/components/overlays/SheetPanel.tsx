@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -42,6 +42,8 @@ export function SheetPanel({
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  // Grows to fit a toast and never shrinks, so that rows do not move when the toast expires.
+  const [topGapHeight, setTopGapHeight] = useState<number>(spacing.xl);
 
   useEffect(() => {
     progress.set(withTiming(isOpen ? 1 : 0, TIMING));
@@ -62,7 +64,6 @@ export function SheetPanel({
     transform: [{ translateY: (1 - progress.get()) * panelHeight.get() + dragOffset.get() }],
   }));
   const surfaceStyle = {
-    marginTop: insets.top + spacing.xl,
     paddingBottom: insets.bottom,
     borderColor: colors.border,
     backgroundColor: colors.background,
@@ -81,6 +82,12 @@ export function SheetPanel({
         />
       </Animated.View>
       <KeyboardSafeView style={styles.keyboardView}>
+        <View
+          onLayout={({ nativeEvent }) => setTopGapHeight(Math.round(nativeEvent.layout.height))}
+          style={[styles.topGap, { marginTop: insets.top, minHeight: topGapHeight }]}
+        >
+          {isOpen && <ToastOutlet />}
+        </View>
         <Animated.View
           onAccessibilityEscape={onClose}
           onLayout={({ nativeEvent }) => panelHeight.set(nativeEvent.layout.height)}
@@ -104,21 +111,15 @@ export function SheetPanel({
         </Animated.View>
       </KeyboardSafeView>
       {/* While closing, an overlay absorbs a second tap that would repeat the sheet's action. */}
-      {isOpen ? (
-        <>
-          <ToastOutlet edge="top" inset={insets.top} />
-          <TapShield />
-        </>
-      ) : (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
+      {isOpen ? <TapShield /> : <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  keyboardView: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  keyboardView: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  topGap: { pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     borderTopWidth: 1,
