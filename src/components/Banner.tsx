@@ -27,8 +27,9 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 export interface BannerProps {
   title: string;
   body?: string;
-  /** A `danger` banner is announced by screen readers. */
   tone?: Tone;
+  /** Has screen readers speak the banner when it appears. True by default for `danger`. */
+  announced?: boolean;
   icon?: IconName;
   action?: ButtonAction;
   children?: ReactNode;
@@ -38,6 +39,7 @@ export function Banner({
   title,
   body,
   tone = 'info',
+  announced = tone === 'danger',
   icon = DEFAULT_ICONS[tone],
   action,
   children,
@@ -45,11 +47,11 @@ export function Banner({
   const { fontScale } = useWindowDimensions();
   const isError = tone === 'danger';
   const isActionInline = action && action.label.length * fontScale <= MAX_INLINE_LABEL_LENGTH;
-  useAnnouncement(isError ? [title, body].filter(Boolean).join('. ') : undefined);
+  useAnnouncement(announced ? [title, body].filter(Boolean).join('. ') : undefined);
 
   return (
     <Card tone={tone}>
-      <Row gap="md">
+      <Row gap="md" align={isActionInline ? 'center' : 'flex-start'}>
         <Icon name={icon} tone={tone} size={ICON_SIZE} />
         <Stack flex gap="none" accessible role={isError ? 'alert' : undefined}>
           <Text weight="semibold" tone={isError ? 'danger' : 'default'}>
@@ -72,7 +74,7 @@ export function Banner({
         )}
       </Row>
       {action && !isActionInline && (
-        <Button {...action} variant="plain" style={styles.stackedAction} />
+        <Button {...action} variant="plain" labelAlign="left" style={styles.stackedAction} />
       )}
       {children}
     </Card>
@@ -83,7 +85,7 @@ const styles = StyleSheet.create({
   inlineAction: { paddingHorizontal: spacing.lg },
   stackedAction: {
     alignSelf: 'flex-start',
-    maxWidth: '92%',
+    maxWidth: '96%',
     marginLeft: ICON_SIZE,
     marginVertical: -spacing.md,
   },

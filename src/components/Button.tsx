@@ -30,6 +30,8 @@ export interface ButtonProps extends ButtonAction {
   tone?: Tone;
   size?: keyof typeof SIZES;
   disabled?: boolean;
+  /** The alignment of a label that wraps. */
+  labelAlign?: 'left' | 'center';
   /** Replaces `label` for screen readers when the label alone is ambiguous. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -50,6 +52,7 @@ export function Button({
   size = variant === 'plain' ? 'small' : 'medium',
   loading = false,
   disabled = false,
+  labelAlign = 'center',
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -79,7 +82,7 @@ export function Button({
       {hasGradient && <GradientFill colors={filledGradients[tone]} borderRadius={borderRadius} />}
       {loading && <ActivityIndicator aria-hidden color={getTextColor(colors, labelTone)} />}
       {icon && !loading && <Icon name={icon} tone={labelTone} size={size === 'large' ? 22 : 18} />}
-      <Text variant={textVariant} weight="semibold" tone={labelTone} align="center">
+      <Text variant={textVariant} weight="semibold" tone={labelTone} align={labelAlign}>
         {label}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import { spacing, type Tone } from '@/theme';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { InlineList } from './InlineList';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -15,7 +16,7 @@ export interface StatTileProps {
   icon: IconName;
   label: string;
   value: string;
-  caption?: string;
+  caption?: string | string[];
   tone?: Tone;
   onPress?: () => void;
   testID?: string;
@@ -35,7 +36,7 @@ export function StatTile({
     <Card
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={[label, value, caption].filter(Boolean).join(', ')}
+      aria-label={[label, value, caption].flat().filter(Boolean).join(', ')}
       tone={tone}
       gap="none"
       onPress={onPress}
@@ -56,11 +57,7 @@ export function StatTile({
       >
         {value}
       </Text>
-      {caption ? (
-        <Text variant="caption" tone="secondary">
-          {caption}
-        </Text>
-      ) : null}
+      {caption ? <InlineList items={[caption].flat()} /> : null}
     </Card>
   );
 }

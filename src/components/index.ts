@@ -21,6 +21,7 @@ export * from './HeroRings';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './InlineList';
 export * from './lists/CheckboxRow';
 export * from './lists/DayRow';
 export * from './lists/ListGroup';

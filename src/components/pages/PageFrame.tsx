@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '@/theme';
+import { applyOpacity, spacing, useTheme } from '@/theme';
 
+import { GradientFill } from '../GradientFill';
 import { KeyboardSafeView } from '../KeyboardSafeView';
 import { ConfirmOutlet } from '../overlays/ConfirmOutlet';
 import { ToastOutlet } from '../overlays/ToastOutlet';
@@ -68,6 +69,14 @@ export function PageFrame({
         ) : (
           children
         )}
+        {hasFooter && (
+          <View style={styles.fade}>
+            <GradientFill
+              colors={[applyOpacity(colors.background, 0), colors.background]}
+              borderRadius={0}
+            />
+          </View>
+        )}
         <ToastOutlet edge="bottom" inset={hasFooter ? 0 : bottomInset} />
       </View>
       {hasFooter && <View style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</View>}
@@ -79,10 +88,19 @@ export function PageFrame({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { gap: spacing.md },
+  // As high as the content's bottom padding, so it covers nothing at the end of the scroll.
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
 });

@@ -25,7 +25,7 @@ export function usePageListProps({ hasFooter = false } = {}): PageListProps {
       flexGrow: 1,
       paddingTop: spacing.xs,
       paddingHorizontal: spacing.lg,
-      paddingBottom: hasFooter ? spacing.sm : bottomInset + spacing.lg,
+      paddingBottom: spacing.lg + (hasFooter ? 0 : bottomInset),
     },
     keyboardShouldPersistTaps: 'handled',
     tabIndex: 0,
