@@ -47,7 +47,7 @@ test('enters an overnight shift without changing the end date', async ({ app }) 
   await app.pressButton('Confirm entry');
 
   await expect(app.getText('Tuesday, Jan 5')).toBeVisible();
-  await expect(app.getButton(/10:00\sPM – 6:00\sAM next day 8:00/)).toBeVisible();
+  await expect(app.getButton(/10:00\sPM – 6:00\sAM \(next day\) 8:00/)).toBeVisible();
 });
 
 test('deletes an entry and restores it with Undo', async ({ app }) => {
@@ -119,7 +119,7 @@ test('keeps a clock-out that happens while the running entry is open', async ({ 
   await page.getByLabel('Note').fill('Framing');
 
   await app.seedData({ entries: [morningEntry] });
-  await expect(app.getText('This entry changed while it was open')).toBeVisible();
+  await expect(app.getText('This entry just changed')).toBeVisible();
   await app.pressButton('Save changes');
 
   await expect
@@ -133,7 +133,7 @@ test('saves an entry again after it was deleted while open', async ({ app, page 
   await page.getByLabel('Note').fill('Framing');
 
   await deleteStoredEntries(app);
-  await expect(app.getText('This entry was deleted while it was open')).toBeVisible();
+  await expect(app.getText('This entry was just deleted')).toBeVisible();
   await app.pressButton('Confirm entry');
 
   await expect

@@ -33,6 +33,16 @@ test('a truncated backup is refused with its cause', async ({ app }) => {
   expect(await app.listEntries()).toHaveLength(1);
 });
 
+test('another file can be chosen after a refused one', async ({ app }) => {
+  await app.open();
+  await openBackupScreen(app);
+  await chooseBackupFile(app, 'Date,Hours');
+
+  await chooseBackupFile(app, JSON.stringify(buildBackup()), 'backup.chooseAnother');
+
+  await expect(app.getText('Restore this backup?')).toBeVisible();
+});
+
 test('the language override persists across a restart', async ({ app, page }) => {
   await app.open();
   await pressSettingsRow(app, 'settings.language.title');

@@ -12,9 +12,13 @@ export async function openBackupScreen(app: PreviewApp) {
   await app.getButton(app.t('backup.restore')).waitFor();
 }
 
-export async function chooseBackupFile(app: PreviewApp, text: string) {
+export async function chooseBackupFile(
+  app: PreviewApp,
+  text: string,
+  buttonKey: MessageKey = 'backup.restore',
+) {
   const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(app.t('backup.restore'));
+  await app.pressButton(app.t(buttonKey));
   const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
   await (await fileChooser).setFiles(file);
 }

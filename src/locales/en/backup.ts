@@ -4,8 +4,7 @@ export const backup = {
   intro:
     'Your hours are stored on this phone. Save a backup file somewhere safe, in case you lose or replace it.',
   emptyTitle: 'Coming from another phone?',
-  emptyBody:
-    "Restore its backup file to bring your hours along. There's nothing to back up here yet.",
+  emptyBody: 'Restore its backup file to bring over your hours, jobsites and settings.',
   share: 'Save a backup',
   onThisPhone: 'On this phone',
   contents:
@@ -18,6 +17,7 @@ export const backup = {
   },
   restore: 'Restore from a file',
   refusedTitle: "That file can't be restored",
+  chooseAnother: 'Choose another file',
   nothingChanged: 'Nothing was changed',
   confirmTitle: 'Restore this backup?',
   savedAt: 'Saved %{date}, %{time}',

@@ -19,7 +19,8 @@ export const period = {
       one: "1 unconfirmed entry isn't counted",
       other: "%{count} unconfirmed entries aren't counted",
     },
-    emptyHint: 'No hours in this period. Tap a day to add some.',
+    emptyTitle: 'No hours in this period',
+    emptyHint: 'Tap a day to add some.',
   },
   visits: {
     title: 'Unrecorded visits',

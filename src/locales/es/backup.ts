@@ -6,8 +6,7 @@ export const backup: Messages['backup'] = {
   intro:
     'Tus horas se guardan en este teléfono. Ten una copia en un lugar seguro por si lo pierdes o lo cambias.',
   emptyTitle: '¿Vienes de otro teléfono?',
-  emptyBody:
-    'Restaura su copia de seguridad para traer tus horas. Aquí todavía no hay nada que guardar.',
+  emptyBody: 'Restaura su copia de seguridad para traer tus horas, obras y ajustes.',
   share: 'Guardar una copia',
   onThisPhone: 'En este teléfono',
   contents:
@@ -20,6 +19,7 @@ export const backup: Messages['backup'] = {
   },
   restore: 'Restaurar un archivo',
   refusedTitle: 'No se puede restaurar ese archivo',
+  chooseAnother: 'Elegir otro archivo',
   nothingChanged: 'No se cambió nada',
   confirmTitle: '¿Restaurar esta copia?',
   savedAt: 'Guardada el %{date}, %{time}',

@@ -17,7 +17,7 @@ export const schedule: Messages['schedule'] = {
     action: 'Agregar una obra',
   },
   notificationsOff: {
-    title: 'Los recordatorios de turnos están apagados',
+    title: 'Recordatorios de turnos apagados',
     action: 'Permitir notificaciones',
   },
   editor: {

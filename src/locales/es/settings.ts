@@ -16,7 +16,7 @@ export const settings: Messages['settings'] = {
     action: 'Eliminar todos los datos locales',
     title: '¿Eliminar todo lo de este teléfono?',
     message:
-      'Se borrarán tus obras, registros, agenda, historial de facturas y ajustes, y las horas que aún no se han enviado. Se cerrará tu sesión. No se puede deshacer: guarda antes una copia si podrías necesitarlos.',
+      'Se borrarán tus obras, registros, agenda, historial de facturas y ajustes, y las horas que aún no se han enviado. Se cerrará tu sesión. No se puede deshacer: guarda antes una copia por si los necesitas.',
     confirm: 'Eliminar todo',
     done: 'Se eliminaron todos los datos locales',
     incomplete:
@@ -28,7 +28,7 @@ export const settings: Messages['settings'] = {
     intro: 'Qué guarda la app, dónde lo guarda y quién puede verlo.',
     local: {
       title: 'Tus datos se quedan en este teléfono',
-      body: 'Las obras, horas, notas y tarifas solo salen de él cuando compartes una copia o una exportación, o envías horas a tu empleador. En un iPhone, tu propio respaldo de iCloud o de la computadora los incluye. El respaldo automático de Android no.',
+      body: 'Las obras, horas, notas y tarifas solo salen de él cuando compartes una copia o una exportación, o envías horas a tu empleador. En un iPhone, tu copia de seguridad de iCloud o de la computadora los incluye. La copia automática de Android no.',
     },
     location: {
       title: 'Sin historial de ubicaciones',

@@ -28,7 +28,7 @@ export const statistics: Messages['statistics'] = {
   },
   sites: { title: 'Horas por obra' },
   empty: {
-    title: 'Aún no hay horas que mostrar',
+    title: 'Aún no hay horas',
     rangeTitle: 'No hay horas en estas semanas',
     body: 'Termina un turno o agrega un registro para ver tus horas y ganancias por semana.',
     action: 'Agregar un registro',

@@ -20,6 +20,10 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
   // On a new phone, an empty backup could overwrite the old phone's file of the same date.
   const canShare = hasRecords(counts);
 
+  function chooseFile(): void {
+    pickBackup.mutate(undefined, { onSettled: () => setIsSheetOpen(true) });
+  }
+
   const footer = (
     <>
       {canShare && (
@@ -35,7 +39,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
         icon="folder-open-outline"
         label={t('backup.restore')}
         loading={pickBackup.isPending}
-        onPress={() => pickBackup.mutate(undefined, { onSettled: () => setIsSheetOpen(true) })}
+        onPress={chooseFile}
       />
     </>
   );
@@ -60,7 +64,9 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
         <EmptyState icon="archive" title={t('backup.emptyTitle')} message={t('backup.emptyBody')} />
       )}
       {pickBackup.data && <RestoreSheet {...sheetProps} backup={pickBackup.data} />}
-      {pickBackup.error && <InvalidFileSheet {...sheetProps} error={pickBackup.error} />}
+      {pickBackup.error && (
+        <InvalidFileSheet {...sheetProps} error={pickBackup.error} onRetry={chooseFile} />
+      )}
     </StackPage>
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Banner, Sheet } from '@/components';
+import { Banner, Button, Sheet } from '@/components';
 import { getErrorMessage } from '@/locales/errorMessage';
 import { useLocalization } from '@/locales/LocalizationContext';
 
@@ -8,13 +8,42 @@ interface InvalidFileSheetProps {
   error: Error;
   visible: boolean;
   onClose: () => void;
+  /** Called after the sheet has closed, because iOS cannot present the file picker before then. */
+  onRetry: () => void;
 }
 
-export function InvalidFileSheet({ error, ...sheetProps }: InvalidFileSheetProps): ReactElement {
+export function InvalidFileSheet({
+  error,
+  onRetry,
+  ...sheetProps
+}: InvalidFileSheetProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  function requestRetry(): void {
+    setIsRetrying(true);
+    sheetProps.onClose();
+  }
+
+  function handleClosed(): void {
+    setIsRetrying(false);
+    if (isRetrying) onRetry();
+  }
+
   return (
-    <Sheet {...sheetProps} title={t('backup.refusedTitle')}>
+    <Sheet
+      {...sheetProps}
+      title={t('backup.refusedTitle')}
+      onClosed={handleClosed}
+      footer={
+        <Button
+          icon="folder-open-outline"
+          label={t('backup.chooseAnother')}
+          onPress={requestRetry}
+        />
+      }
+    >
       <Banner
         tone="danger"
         title={t('backup.nothingChanged')}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ValueChip } from '@/components';
 import {
@@ -14,9 +14,6 @@ import { useNativeViews } from '@/hooks/appContext';
 import { useClock, useToday } from '@/hooks/time';
 import { useLocalization } from '@/locales/LocalizationContext';
 
-/** In a narrower window a label and two chips fit on one line only without the weekday. */
-const MIN_WIDTH_FOR_WEEKDAY = 360;
-
 export type DateTimePart = 'date' | 'time';
 
 export interface DateTimeChipProps {
@@ -28,6 +25,7 @@ export interface DateTimeChipProps {
   onChange: (value: ZonedTime) => void;
   invalid?: boolean;
   maximumDate?: LocalDate;
+  omitsWeekday?: boolean;
 }
 
 /** Shows the date or the time of day of `value`, and changes it with the system picker. */
@@ -38,15 +36,15 @@ export function DateTimeChip({
   onChange,
   invalid,
   maximumDate,
+  omitsWeekday = false,
 }: DateTimeChipProps): ReactElement {
   const { formatDate, formatTime } = useLocalization();
   const { DateTimePicker } = useNativeViews();
-  const { width, fontScale } = useWindowDimensions();
   const clock = useClock();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const wallTime = toWallTime(value);
-  const currentYearStyle = width / fontScale < MIN_WIDTH_FOR_WEEKDAY ? 'monthDay' : 'short';
+  const currentYearStyle = omitsWeekday ? 'monthDay' : 'short';
   const dateStyle = isSameYear(wallTime.date, today) ? currentYearStyle : 'monthDayYear';
 
   function openPicker(): void {

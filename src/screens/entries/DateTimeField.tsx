@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row, Text } from '@/components';
 import type { ZonedTime } from '@/domain/dates';
@@ -8,7 +8,13 @@ import { spacing } from '@/theme';
 
 import { DateTimeChip, type DateTimeChipProps, type DateTimePart } from './DateTimeChip';
 
-export interface DateTimeFieldProps extends Omit<DateTimeChipProps, 'mode' | 'onChange'> {
+/** In a narrower window a label and two chips fit on one line only without the weekday. */
+const MIN_WIDTH_FOR_WEEKDAY = 360;
+
+export interface DateTimeFieldProps extends Omit<
+  DateTimeChipProps,
+  'mode' | 'onChange' | 'omitsWeekday'
+> {
   onChange: (value: ZonedTime, changedPart: DateTimePart) => void;
 }
 
@@ -21,6 +27,7 @@ export function DateTimeField({
   maximumDate,
 }: DateTimeFieldProps): ReactElement {
   const { t } = useLocalization();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row wrap justify="flex-end" style={styles.row}>
       <Text weight="medium" style={styles.label}>
@@ -32,6 +39,7 @@ export function DateTimeField({
           label={t('entries.dateTimeField.date', { label })}
           value={value}
           maximumDate={maximumDate}
+          omitsWeekday={width / fontScale < MIN_WIDTH_FOR_WEEKDAY}
           onChange={(time) => onChange(time, 'date')}
         />
         <DateTimeChip
@@ -48,6 +56,7 @@ export function DateTimeField({
 
 const styles = StyleSheet.create({
   row: { rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  label: { flexGrow: 1, paddingVertical: spacing.xs },
+  // The minimum width makes the rows of a start and an end wrap alike.
+  label: { flexGrow: 1, minWidth: 48, paddingVertical: spacing.xs },
   chips: { flexShrink: 1, rowGap: 0 },
 });

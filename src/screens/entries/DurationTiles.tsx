@@ -36,10 +36,10 @@ export function DurationTiles({
         icon="sync"
         label={t('entries.editor.rounded')}
         value={formatDuration(roundedMinutes)}
-        caption={t(`entries.editor.roundedCaptions.${captionKey}`, {
-          hours: formatDecimalHours(roundedMinutes),
-          minutes: roundingMinutes,
-        })}
+        caption={[
+          formatDecimalHours(roundedMinutes),
+          t(`entries.editor.roundedCaptions.${captionKey}`, { minutes: roundingMinutes }),
+        ]}
       />
     </Columns>
   );

@@ -98,10 +98,15 @@ export function EntryForm({ initial, storedEntry, onClose }: EntryFormProps): Re
       }
     >
       {!isClosing && hasStoredEntryChanged && storedEntry && (
-        <Banner title={t('entries.editor.changedTitle')} body={t('entries.editor.changedBody')} />
+        <Banner
+          announced
+          title={t('entries.editor.changedTitle')}
+          body={t('entries.editor.changedBody')}
+        />
       )}
       {!isClosing && !initial.isNew && !storedEntry && (
         <Banner
+          announced
           tone="warning"
           title={t('entries.editor.deletedElsewhereTitle')}
           body={t('entries.editor.deletedElsewhereBody')}

@@ -50,7 +50,8 @@ export function EntryList({ days, emptyState, onEndReached }: EntryListProps): R
         <SectionHeading
           inList
           title={formatDate(date, isSameYear(date, today) ? 'heading' : 'shortWithYear')}
-          value={formatDuration(minutes)}
+          // 0:00 above a running or unconfirmed entry would contradict the row's duration.
+          value={minutes > 0 ? formatDuration(minutes) : undefined}
         />
       )}
       ListEmptyComponent={emptyState}

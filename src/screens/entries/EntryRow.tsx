@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableRow, Row, Text } from '@/components';
+import { InlineList, PressableRow, Row, Text } from '@/components';
 import { getRoundedMinutes } from '@/domain/countedTime';
 import { MINUTE_MS, SECOND_MS, toLocalDate } from '@/domain/dates';
 import { formatDuration } from '@/domain/duration';
@@ -24,17 +24,15 @@ import { radius, spacing, useTheme } from '@/theme';
 
 import { EntryStatusBadge } from './EntryStatusBadge';
 
-function describeTimes(entry: TimeEntry, localization: Localization): string {
+function listCaptions(entry: TimeEntry, localization: Localization): string[] {
   const { t, formatMinutes } = localization;
   const times = formatEntryTimes(entry, localization);
-  if (!isFinished(entry)) return times;
+  if (!isFinished(entry)) return [times];
   const endsNextDay = toLocalDate(getEndTime(entry)) > entry.date;
   const timesText = endsNextDay ? t('entries.row.nextDay', { times }) : times;
   const breakMinutes = getUnpaidBreakMinutes(entry);
-  if (breakMinutes === 0) return timesText;
-  const breakText = t('entries.row.break', { duration: formatMinutes(breakMinutes) });
-  // No-break spaces make the whole phrase wrap to the next line.
-  return `${timesText} · ${breakText.replaceAll(' ', '\u00A0')}`;
+  if (breakMinutes === 0) return [timesText];
+  return [timesText, t('entries.row.break', { duration: formatMinutes(breakMinutes) })];
 }
 
 /** A component of its own, so that only a running entry's row subscribes to the clock. */
@@ -59,9 +57,7 @@ export function EntryRow({ entry }: { entry: WithSite<TimeEntry> }): ReactElemen
             {getSiteName(entry.site, localization.t)}
           </Text>
           <Row wrap style={styles.details}>
-            <Text variant="caption" tone="secondary">
-              {describeTimes(entry, localization)}
-            </Text>
+            <InlineList items={listCaptions(entry, localization)} />
             {entry.status !== 'confirmed' && <EntryStatusBadge status={entry.status} />}
           </Row>
         </View>

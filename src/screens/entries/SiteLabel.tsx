@@ -5,6 +5,7 @@ import { ColorDot, Row, Text } from '@/components';
 import type { Site } from '@/domain/site';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { getSiteName } from '@/locales/siteName';
+import { spacing } from '@/theme';
 
 export function SiteLabel({ site }: { site: Site | null }): ReactElement {
   const { t } = useLocalization();
@@ -19,5 +20,5 @@ export function SiteLabel({ site }: { site: Site | null }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.xs },
 });

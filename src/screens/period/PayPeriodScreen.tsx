@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, Divider, IconButton, TabPage } from '@/components';
+import { Banner, Card, Divider, IconButton, TabPage } from '@/components';
 import { type DateRange, isDateInRange, type LocalDate } from '@/domain/dates';
 import { getPayPeriod } from '@/domain/payPeriod';
 import { usePeriodSheet } from '@/hooks/period';
@@ -81,6 +81,14 @@ export function PayPeriodScreen({ navigation, route }: TabScreenProps<'PayPeriod
           <>
             {isCompact && navigator}
             {isCompact && submissionStatus}
+            {sheet.entryDates.length === 0 && (
+              <Banner
+                tone="primary"
+                icon="time"
+                title={t('period.sheet.emptyTitle')}
+                body={range.start <= today ? t('period.sheet.emptyHint') : undefined}
+              />
+            )}
             <UncountedEntries sheet={sheet} />
             <UnrecordedVisits range={range} />
           </>

@@ -8,6 +8,7 @@ import { useSettings } from '@/hooks/settings';
 import { useToday } from '@/hooks/time';
 import { preventLineBreaks } from '@/locales/formatters';
 import { useLocalization } from '@/locales/LocalizationContext';
+import { spacing } from '@/theme';
 
 interface PeriodNavigatorProps {
   range: DateRange;
@@ -64,5 +65,5 @@ export function PeriodNavigator({ range, onChange }: PeriodNavigatorProps): Reac
 
 const styles = StyleSheet.create({
   dates: { flex: 1 },
-  button: { justifyContent: 'center' },
+  button: { justifyContent: 'center', paddingVertical: spacing.xs },
 });

@@ -40,6 +40,6 @@ export function PeriodTotalCard({ minutes, children }: PeriodTotalCardProps): Re
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm },
+  card: { paddingVertical: spacing.md },
   title: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ListGroup,
@@ -14,6 +14,7 @@ import { getRoundingBounds, ROUNDING_INCREMENTS, ROUNDING_MODES } from '@/domain
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
 import { useLocalization } from '@/locales/LocalizationContext';
 import type { StackScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 import { DurationTiles } from '../entries/DurationTiles';
 
@@ -36,7 +37,7 @@ export function RoundingSettingsScreen({
         <SectionHeading title={t('entries.rounding.example')} />
         <DurationTiles workedMinutes={EXAMPLE_WORKED_MINUTES} />
       </View>
-      <Text aria-live="polite" variant="caption" tone="secondary" align="center">
+      <Text aria-live="polite" variant="caption" tone="secondary" style={styles.caption}>
         {isRounding
           ? t('entries.rounding.exampleRange', {
               min: formatDuration(min),
@@ -65,19 +66,26 @@ export function RoundingSettingsScreen({
         ))}
       </ListGroup>
       {isRounding && (
-        <SegmentedControl
-          label={t('entries.rounding.mode')}
-          options={ROUNDING_MODES.map((mode) => ({
-            value: mode,
-            label: t(`entries.rounding.modes.${mode}`),
-          }))}
-          value={settings.roundingMode}
-          onChange={(roundingMode) => updateSettings.mutate({ roundingMode })}
-        />
+        <View>
+          <SectionHeading title={t('entries.rounding.mode')} />
+          <SegmentedControl
+            label={t('entries.rounding.mode')}
+            options={ROUNDING_MODES.map((mode) => ({
+              value: mode,
+              label: t(`entries.rounding.modes.${mode}`),
+            }))}
+            value={settings.roundingMode}
+            onChange={(roundingMode) => updateSettings.mutate({ roundingMode })}
+          />
+        </View>
       )}
-      <Text variant="caption" tone="secondary" align="center">
+      <Text variant="caption" tone="secondary" style={styles.caption}>
         {t('entries.rounding.footnote')}
       </Text>
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: spacing.xs },
+});

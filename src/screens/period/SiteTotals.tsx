@@ -14,16 +14,10 @@ interface SiteTotalsProps {
 }
 
 /** The period's hours per site, which are also the legend of the day bars. */
-export function SiteTotals({ siteTotals, onSelectSite }: SiteTotalsProps): ReactElement {
+export function SiteTotals({ siteTotals, onSelectSite }: SiteTotalsProps): ReactElement | null {
   const { t } = useLocalization();
   const { colors } = useTheme();
-  if (siteTotals.length === 0) {
-    return (
-      <Text variant="caption" tone="secondary" align="center">
-        {t('period.sheet.emptyHint')}
-      </Text>
-    );
-  }
+  if (siteTotals.length === 0) return null;
   return (
     // A visible heading would often end up directly above the pinned total and seem to label it.
     <View role="group" aria-label={t('period.sheet.bySite')}>
