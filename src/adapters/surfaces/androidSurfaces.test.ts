@@ -122,7 +122,7 @@ describe('the widget', () => {
     expect(listWidgetTexts()).toEqual([
       'Mon, Jan 4',
       '3:24',
-      'as of 10:26\u00A0AM',
+      'as of 10:26 AM',
       'On the clock',
       'Maple Remodel',
     ]);
