@@ -12,7 +12,8 @@ test.describe('opened from a locked control', () => {
 
   test('a purchase continues to the requested screen', async ({ app, page }) => {
     await page.getByRole('radio', { name: 'Monthly' }).click();
-    await expect(app.getText('$4.99 a month. Renews until you cancel.')).toBeVisible();
+    await expect(app.getText('$4.99 a month.')).toBeVisible();
+    await expect(app.getText('Renews until you cancel.')).toBeVisible();
     await app.pressButton('Subscribe');
 
     await expect(page.getByRole('heading', { name: 'Rates' })).toBeVisible();

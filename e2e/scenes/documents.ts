@@ -47,6 +47,8 @@ async function openPreview(app: PreviewApp, format: DocumentFormat) {
 async function recordInvoice(app: PreviewApp) {
   await openExport(app, 'invoice', SAMPLE_DATA);
   await shareInvoice(app);
+  // The toast would cover the state that the scene shows.
+  await app.getText(app.t('documents.preview.recorded')).waitFor({ state: 'hidden' });
 }
 
 async function openBranding(app: PreviewApp, data?: OpenOptions) {

@@ -12,10 +12,14 @@ export const billing = {
   annual: {
     name: 'Annual',
     interval: 'a year',
+    price: '%{price} a year.',
+    priceAfterTrial: 'Then %{price} a year.',
   },
   monthly: {
     name: 'Monthly',
     interval: 'a month',
+    price: '%{price} a month.',
+    priceAfterTrial: 'Then %{price} a month.',
   },
   savings: 'Save %{percent}%',
   trial: {
@@ -39,8 +43,7 @@ export const billing = {
     },
   },
   subscribe: 'Subscribe',
-  renewal: '%{price} %{interval}. Renews until you cancel.',
-  renewalAfterTrial: 'Then %{price} %{interval}. Renews until you cancel.',
+  renewal: 'Renews until you cancel.',
   staysFree: 'Tracking your hours stays free.',
   restore: 'Restore Purchases',
   termsLink: 'Terms',
@@ -75,7 +78,7 @@ export const billing = {
   },
   locked: {
     title: 'This is part of Pro',
-    body: 'Everything you saved is still on this phone, and comes back with Pro.',
+    body: 'Everything you saved is kept and comes back with Pro.',
     action: 'See plans',
   },
   terms: {

@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const billing: Messages['billing'] = {
   pro: 'Pro',
   productName: 'Jobsite Timesheet Pro',
-  headline: 'Cobra cada hora',
+  headline: 'Cobra todas tus horas',
   features: {
     rates: 'Tarifas y ganancias',
     overtime: 'Horas extra y descansos sin pago',
@@ -14,10 +14,14 @@ export const billing: Messages['billing'] = {
   annual: {
     name: 'Anual',
     interval: 'al año',
+    price: '%{price} al año.',
+    priceAfterTrial: 'Luego %{price} al año.',
   },
   monthly: {
     name: 'Mensual',
     interval: 'al mes',
+    price: '%{price} al mes.',
+    priceAfterTrial: 'Luego %{price} al mes.',
   },
   savings: 'Ahorra %{percent}%',
   trial: {
@@ -41,8 +45,7 @@ export const billing: Messages['billing'] = {
     },
   },
   subscribe: 'Suscribirme',
-  renewal: '%{price} %{interval}. Se renueva hasta que canceles.',
-  renewalAfterTrial: 'Luego %{price} %{interval}. Se renueva hasta que canceles.',
+  renewal: 'Se renueva hasta que canceles.',
   staysFree: 'Registrar tus horas sigue siendo gratis.',
   restore: 'Restaurar compras',
   termsLink: 'Términos',
@@ -77,7 +80,7 @@ export const billing: Messages['billing'] = {
   },
   locked: {
     title: 'Esto es parte de Pro',
-    body: 'Todo lo que guardaste sigue en este teléfono y vuelve con Pro.',
+    body: 'Todo lo que guardaste se conserva y vuelve con Pro.',
     action: 'Ver planes',
   },
   terms: {

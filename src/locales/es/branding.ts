@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const branding: Messages['branding'] = {
-  preview: 'El encabezado de tus facturas y hojas de horas',
+  preview: 'En tus facturas y hojas de horas',
   sampleName: 'Tu negocio',
   sampleContact: 'Dirección, teléfono y correo',
   logo: 'Logo',

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import { Card, Divider, IconTile, Row, Stack, Text } from '@/components';
+import { Card, IconTile, Row, SectionHeading, Stack, Text } from '@/components';
 import type { BrandingFormValues } from '@/domain/documents/branding';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { lightTheme, radius } from '@/theme';
 
-const LOGO_SIZE = 64;
+const LOGO_SIZE = 56;
 
 export function LetterheadPreview({
   businessName,
@@ -15,30 +15,29 @@ export function LetterheadPreview({
 }: Partial<BrandingFormValues>): ReactElement {
   const { t } = useLocalization();
   return (
-    <Card hero tone="primary" gap="md">
-      <Row gap="md" align="flex-start">
-        {logoUri ? (
-          <Image
-            accessibilityLabel={t('branding.logo')}
-            source={{ uri: logoUri }}
-            resizeMode="contain"
-            style={styles.logo}
-          />
-        ) : (
-          <IconTile icon="business" size={LOGO_SIZE} />
-        )}
-        <Stack flex gap="xs">
-          <Text variant="heading">{businessName?.trim() || t('branding.sampleName')}</Text>
-          <Text variant="caption" tone="secondary" numberOfLines={6}>
-            {businessContact?.trim() || t('branding.sampleContact')}
-          </Text>
-        </Stack>
-      </Row>
-      <Divider />
-      <Text variant="caption" tone="secondary">
-        {t('branding.preview')}
-      </Text>
-    </Card>
+    <Stack gap="none">
+      <SectionHeading title={t('branding.preview')} />
+      <Card tone="primary">
+        <Row gap="md">
+          {logoUri ? (
+            <Image
+              accessibilityLabel={t('branding.logo')}
+              source={{ uri: logoUri }}
+              resizeMode="contain"
+              style={styles.logo}
+            />
+          ) : (
+            <IconTile icon="business" variant="filled" size={LOGO_SIZE} />
+          )}
+          <Stack flex gap="none">
+            <Text variant="heading">{businessName?.trim() || t('branding.sampleName')}</Text>
+            <Text variant="caption" tone="secondary" numberOfLines={6}>
+              {businessContact?.trim() || t('branding.sampleContact')}
+            </Text>
+          </Stack>
+        </Row>
+      </Card>
+    </Stack>
   );
 }
 

@@ -45,6 +45,7 @@ export function EntryExportSelection({
       <UncountedTimeLinks time={uncountedTime} />
       {includesAmounts(request) && totals.unratedMinutes > 0 && (
         <Banner
+          tone="warning"
           title={t('documents.pdf.unrated', { duration: formatMinutes(totals.unratedMinutes) })}
           action={{ label: t('pay.rates.setRate'), onPress: () => navigation.navigate('Rates') }}
         />

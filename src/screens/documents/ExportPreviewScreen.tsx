@@ -26,7 +26,7 @@ export function ExportPreviewScreen({
   const number = request.format === 'invoice' ? request.invoice.number : '';
 
   function showRecordedToast(): void {
-    if (number && !invoiceId) showToast({ message: t('documents.preview.recorded', { number }) });
+    if (number && !invoiceId) showToast({ message: t('documents.preview.recorded') });
   }
 
   async function confirmRemoval(id: string): Promise<void> {

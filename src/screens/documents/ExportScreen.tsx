@@ -5,8 +5,10 @@ import {
   ListRow,
   OptionRow,
   SegmentedControl,
+  Stack,
   StackPage,
   SwitchRow,
+  Text,
 } from '@/components';
 import { DOCUMENT_FORMATS } from '@/domain/documents/documentRequest';
 import { useSettings } from '@/hooks/settings';
@@ -35,17 +37,22 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
 
   return (
     <StackPage title={t('documents.title')} onBack={navigation.goBack} footer={footer}>
-      <SegmentedControl
-        label={t('documents.options.format')}
-        options={DOCUMENT_FORMATS.map((value) => ({
-          value,
-          label: t(`documents.formats.${value}`),
-        }))}
-        value={format}
-        onChange={(value) => updateChoices({ format: value })}
-      />
+      <Stack gap="sm">
+        <SegmentedControl
+          label={t('documents.options.format')}
+          options={DOCUMENT_FORMATS.map((value) => ({
+            value,
+            label: t(`documents.formats.${value}`),
+          }))}
+          value={format}
+          onChange={(value) => updateChoices({ format: value })}
+        />
+        <Text variant="caption" tone="secondary" align="center">
+          {t(`documents.formatHints.${format}`)}
+        </Text>
+      </Stack>
       {hasOptions ? (
-        <ListGroup footnote={t(`documents.formatHints.${format}`)}>
+        <ListGroup>
           {invoiceOptions && (
             <OptionRow
               icon="briefcase"

@@ -27,7 +27,10 @@ export function InvoiceSelection({ options, onChange }: InvoiceSelectionProps): 
   const { siteTotals, overlaps, earlierTime, invoiceChange } = plan;
   const { range, excludedSiteIds } = options;
   const isEmpty =
-    siteTotals.length === 0 && !earlierTime && overlaps.every(({ minutes }) => minutes === 0);
+    siteTotals.length === 0 &&
+    !earlierTime &&
+    !invoiceChange &&
+    overlaps.every(({ minutes }) => minutes === 0);
   return (
     <>
       <MissingRateBanners siteTotals={plan.unratedSites} />

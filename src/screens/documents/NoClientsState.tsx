@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ColorDot, EmptyState, ListGroup, ListRow } from '@/components';
+import { ColorDot, EmptyState, ListGroup, ListRow, Stack } from '@/components';
 import { useSiteOptions } from '@/hooks/sites';
 import { useLocalization } from '@/locales/LocalizationContext';
 
@@ -16,7 +16,7 @@ export function NoClientsState(): ReactElement {
     onPress: () => navigation.navigate('SiteEditor'),
   };
   return (
-    <>
+    <Stack gap="none">
       <EmptyState
         icon="briefcase"
         title={t('documents.invoice.noClientsTitle')}
@@ -36,6 +36,6 @@ export function NoClientsState(): ReactElement {
           ))}
         </ListGroup>
       )}
-    </>
+    </Stack>
   );
 }

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Icon, Row, Stack, Text } from '@/components';
 import { formatDecimalHours, formatDuration } from '@/domain/duration';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing } from '@/theme';
+
+/** Below this window height, at the default text size, the pinned card omits its caption. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface TotalsCardProps {
   label: string;
@@ -17,6 +20,8 @@ interface TotalsCardProps {
 
 export function TotalsCard({ label, minutes, amount, omitsTime }: TotalsCardProps): ReactElement {
   const { t, formatMinutes } = useLocalization();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const duration = formatDuration(minutes);
   const decimalHours = t('common.hours', { hours: formatDecimalHours(minutes) });
   return (
@@ -31,11 +36,13 @@ export function TotalsCard({ label, minutes, amount, omitsTime }: TotalsCardProp
       >
         <Stack gap="none">
           <Text weight="semibold">{label}</Text>
-          <Text tabular variant="caption" tone="secondary">
-            {amount ? `${duration} · ${decimalHours}` : decimalHours}
-          </Text>
+          {!isCompact && (
+            <Text tabular variant="caption" tone="secondary">
+              {amount ? `${duration} · ${decimalHours}` : decimalHours}
+            </Text>
+          )}
         </Stack>
-        <Text tabular variant={amount ? 'heading' : 'figure'}>
+        <Text tabular variant={amount || isCompact ? 'heading' : 'figure'}>
           {amount ?? duration}
         </Text>
       </Row>

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ColorDot, Row, Stack, type StackProps, Text, type TextTone } from '@/components';
 import { formatDuration } from '@/domain/duration';
 import type { EarningsTotals } from '@/domain/earnings';
 import { useMoneyFormatter } from '@/hooks/earnings';
 import { useLocalization } from '@/locales/LocalizationContext';
+
+/** Above this font scale the figures wrap, so all of them align to the left. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 interface FigureProps {
   label: string;
@@ -47,6 +50,7 @@ export function PayFigures({
 }: PayFiguresProps): ReactElement {
   const { t } = useLocalization();
   const formatCents = useMoneyFormatter();
+  const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
   return (
     <Row wrap justify="space-between">
       <Figure
@@ -56,13 +60,13 @@ export function PayFigures({
         legendColor={legendColors?.regular}
       />
       <Figure
-        align="center"
+        align={isSingleRow ? 'center' : 'flex-start'}
         label={t('pay.earnings.overtime')}
         value={formatDuration(overtimeMinutes)}
         legendColor={legendColors?.overtime}
       />
       <Figure
-        align="flex-end"
+        align={isSingleRow ? 'flex-end' : 'flex-start'}
         label={t('pay.earnings.amount')}
         value={amountCents === null ? t('pay.rates.setRate') : formatCents(amountCents)}
         tone={amountCents === null ? 'primary' : 'default'}

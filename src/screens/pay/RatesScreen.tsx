@@ -17,12 +17,11 @@ import type { StackScreenProps } from '@/navigation/routes';
 
 import { CurrencyRow } from './CurrencyRow';
 import { DefaultRateCard } from './DefaultRateCard';
-import { describeSiteRate } from './rateText';
+import { SiteRateRow } from './SiteRateRow';
 import { StoredRateSheet } from './StoredRateSheet';
 
 export function RatesScreen({ navigation }: StackScreenProps<'Rates'>): ReactElement {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   const listProps = usePageListProps();
   const settings = useSettings();
   const sites = useSites();
@@ -46,7 +45,10 @@ export function RatesScreen({ navigation }: StackScreenProps<'Rates'>): ReactEle
             <ListGroup>
               <CurrencyRow />
             </ListGroup>
-            <SectionHeading title={t('pay.rates.sites')} />
+            <SectionHeading
+              title={t('pay.rates.sites')}
+              value={sites.length > 0 ? t('pay.rateSheet.rate') : undefined}
+            />
           </Stack>
         }
         ListEmptyComponent={
@@ -59,21 +61,11 @@ export function RatesScreen({ navigation }: StackScreenProps<'Rates'>): ReactEle
             />
           </ListGroup>
         }
-        renderItem={({ item: site, index }) => {
-          const rateText = describeSiteRate(site.rateCents, settings, localization);
-          return (
-            <ListGroupItem isFirst={index === 0} isLast={index === sites.length - 1}>
-              <ListRow
-                icon="location"
-                iconColor={site.color}
-                title={site.name}
-                subtitle={site.rateCents === null ? rateText : t('pay.rates.ownRate')}
-                figure={site.rateCents === null ? undefined : rateText}
-                onPress={() => editRate(site.id)}
-              />
-            </ListGroupItem>
-          );
-        }}
+        renderItem={({ item: site, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === sites.length - 1}>
+            <SiteRateRow site={site} settings={settings} onPress={() => editRate(site.id)} />
+          </ListGroupItem>
+        )}
       />
       <StoredRateSheet
         visible={isSheetOpen}

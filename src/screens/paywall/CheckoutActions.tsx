@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, Stack, Text } from '@/components';
+import { Button, Row, Stack, Text } from '@/components';
 import type { Product } from '@/domain/billing';
 import type { Checkout } from '@/hooks/billing';
 import { useLocalization } from '@/locales/LocalizationContext';
-import type { Translate } from '@/locales/translate';
+import { spacing } from '@/theme';
 
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallLinks } from './PaywallLinks';
@@ -17,9 +18,25 @@ interface CheckoutActionsProps {
   onRetry?: () => void;
 }
 
-function describeRenewal({ trial, displayPrice, period }: Product, t: Translate): string {
-  const params = { price: displayPrice, interval: t(`billing.${period}.interval`) };
-  return t(trial ? 'billing.renewalAfterTrial' : 'billing.renewal', params);
+/** Wraps between its sentences before it wraps inside one. */
+function RenewalTerms({ product }: Pick<CheckoutActionsProps, 'product'>): ReactElement {
+  const { t } = useLocalization();
+  const priceKey = product?.trial ? 'priceAfterTrial' : 'price';
+  const sentences = product
+    ? [
+        t(`billing.${product.period}.${priceKey}`, { price: product.displayPrice }),
+        t('billing.renewal'),
+      ]
+    : [t('billing.staysFree')];
+  return (
+    <Row accessible wrap gap="none" justify="center" style={styles.renewalTerms}>
+      {sentences.map((sentence) => (
+        <Text key={sentence} variant="caption" tone="secondary" align="center">
+          {sentence}
+        </Text>
+      ))}
+    </Row>
+  );
 }
 
 export function CheckoutActions({
@@ -48,11 +65,13 @@ export function CheckoutActions({
             onPress={() => product && checkout.purchaseProduct(product.id)}
           />
         )}
-        <Text variant="caption" tone="secondary" align="center">
-          {product ? describeRenewal(product, t) : t('billing.staysFree')}
-        </Text>
+        <RenewalTerms product={product} />
       </Stack>
       <PaywallLinks checkout={checkout} />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  renewalTerms: { columnGap: spacing.xs },
+});

@@ -56,10 +56,11 @@ export function OfferPage(): ReactElement {
     />
   );
 
-  const hasHeading = availableHeight >= MIN_HEIGHTS.heading;
   const hasFooter = availableHeight >= MIN_HEIGHTS.footer;
-  // On a short screen, or when a notice makes it taller, the footer would cover a plan.
-  const arePlansFirst = !hasHeading || hasCheckoutNotice(checkout);
+  // On a short screen the footer would cover a plan that follows the features.
+  const arePlansFirst = availableHeight < MIN_HEIGHTS.heading;
+  // A notice in the footer takes the height of the heading.
+  const hasHeading = !arePlansFirst && !hasCheckoutNotice(checkout);
 
   return (
     <StackPage

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type ButtonAction, Row, Text, Touchable } from '@/components';
 import type { Checkout } from '@/hooks/billing';
@@ -32,8 +32,11 @@ function TextLink({ label, onPress, loading, disabled }: TextLinkProps): ReactEl
 export function PaywallLinks({ checkout }: { checkout?: Checkout }): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  // At large text sizes the links' own padding is no wider than a space between words.
+  const columnGap = fontScale > 1 ? spacing.lg : 0;
   return (
-    <Row wrap gap="none" justify="space-evenly">
+    <Row wrap gap="none" justify="space-evenly" style={{ columnGap }}>
       {checkout && (
         <TextLink
           label={t('billing.restore')}

@@ -25,12 +25,12 @@ export function SubscriberPage(): ReactElement {
   return (
     <StackPage onClose={navigation.goBack} footer={footer}>
       <ProHeading title={t('billing.subscribed.headline')} />
-      <ProFeatures />
       <Banner
         tone="success"
         title={t('billing.subscribed.status')}
         body={t('billing.subscribed.manageBody')}
       />
+      <ProFeatures />
     </StackPage>
   );
 }
