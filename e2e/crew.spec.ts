@@ -103,7 +103,7 @@ test('an offline submission survives a restart and is sent on reconnection', asy
   await submitCurrentPeriod(app, '15:30');
   await expect(getRow(app, '^Waiting for connection')).toBeVisible();
   await app.reload();
-  await getRow(app, '1 submission not sent yet').click();
+  await getRow(app, '1 unsent submission').click();
   await expect(app.getText('Waiting for connection')).toBeVisible();
   expect((await reviewer.api.listReviewQueue(null)).items).toEqual([]);
   await app.setOnline(true);
@@ -165,7 +165,7 @@ test('hours added to a pending period are resubmitted with the earlier ones', as
   await expect(getRow(app, '^Pending.*2:00 not submitted')).toBeVisible();
 
   await openSubmitSheet(app);
-  await app.pressButton('Withdraw earlier submission');
+  await app.pressButton('Withdraw the earlier one');
   await app.pressButton('Withdraw');
   await app.pressButton('Submit 17:30 hours');
 

@@ -35,7 +35,7 @@ test("the next account never sees the previous account's review queue", async ({
   await openFromSettings(app, 'review');
   await expect(getRow(app, 'Ana Rivera')).toBeVisible();
   await reviewer.api.signOut();
-  await expect(app.getText('Only reviewers can see this')).toBeVisible();
+  await expect(app.getText('For reviewers only')).toBeVisible();
 
   await page.route('**/review/queue', (route) => route.abort());
   await storeSession(app, (await createCrew('Bayview Roofing')).reviewer);

@@ -11,7 +11,7 @@ export const account = {
   signIn: {
     action: 'Sign in',
     title: 'Sign in to join your crew',
-    message: "We'll email you a 6-digit code. There's no password to remember.",
+    message: "We'll email you a 6-digit code. No password needed.",
     expiredTitle: 'You were signed out',
     expiredMessage: 'Sign in again to send hours and see decisions.',
     email: 'Email',
@@ -20,7 +20,7 @@ export const account = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a code to %{email}. It works for 10 minutes.',
+    message: 'The code we sent to %{email} works for 10\u00A0minutes.',
     label: '6-digit code',
     resend: 'Send a new code',
     resendIn: 'Send a new code in %{seconds} s',
@@ -38,7 +38,7 @@ export const account = {
   join: {
     title: 'Join organization',
     heading: 'Enter your crew code',
-    message: 'Ask your employer for the 8-character code.',
+    message: 'Ask your employer for it. It has 8\u00A0letters and numbers.',
     label: 'Crew code',
     action: 'Join',
     footnote:
@@ -48,7 +48,7 @@ export const account = {
     promptAction: 'Enter crew code',
     joinedTitle: 'You joined %{orgName}',
     reviewerMessage: "You're a reviewer. Your crew code and review queue are in Settings.",
-    joinedMessage: 'When a pay period is done, open it and tap Submit.',
+    joinedMessage: 'When a pay period ends, open it and tap Submit to send your hours.',
   },
   organization: {
     title: 'Organization',
@@ -56,14 +56,14 @@ export const account = {
     privacy: 'Sees only your daily totals',
     member: 'Crew member',
     reviewer: 'Reviewer',
-    inactiveTitle: "The employer plan isn't active",
+    inactiveTitle: 'Employer plan inactive',
     inactiveMessage: "Hours can't be submitted or reviewed until it's renewed.",
   },
   leave: {
     action: 'Leave organization',
     title: 'Leave %{orgName}?',
     message:
-      "Hours that haven't been reviewed are taken back and unlocked. They keep the hours they already reviewed. You'll need a crew code to join again.",
+      "Hours that haven't been reviewed are taken back and unlocked. Your employer keeps the reviewed ones. You'll need a crew code to join again.",
     confirm: 'Leave',
     done: 'You left %{orgName}',
   },

@@ -3,8 +3,8 @@ export const review = {
   toReview: 'To review',
   hours: 'Hours',
   memberCount: {
-    one: '1 crew member',
-    other: '%{count} crew members',
+    one: '1 person',
+    other: '%{count} people',
   },
   pendingCount: {
     one: '1 waiting',
@@ -28,9 +28,9 @@ export const review = {
     },
   },
   forbidden: {
-    title: 'Only reviewers can see this',
-    message: 'It needs a reviewer account in an organization with an active plan.',
-    action: 'Open account',
+    title: 'For reviewers only',
+    message: 'You need a reviewer account in an organization with an active plan.',
+    action: 'View my account',
   },
   invite: {
     title: 'Invite your crew',
@@ -78,8 +78,8 @@ export const review = {
     ownHours: 'Another reviewer has to review your own hours.',
     approvedBy: 'Approved by %{name}',
     rejectedBy: 'Rejected by %{name}',
-    missingTitle: 'This submission was withdrawn',
-    missingMessage: "There's nothing left to review here.",
+    missingTitle: 'Submission withdrawn',
+    missingMessage: "There's nothing left to review.",
     backToQueue: 'Back to the queue',
   },
   overlap: {

@@ -5,6 +5,7 @@ export const submissions = {
   openPeriod: 'Open this period',
   dismiss: 'Dismiss',
   showOlder: 'Show older',
+  loadFailed: "Couldn't load the hours",
   refreshFailed: "Couldn't update",
   lostMessage:
     "These hours didn't reach your employer. They're unlocked, so you can submit them again.",
@@ -52,12 +53,12 @@ export const submissions = {
       'They were sent from another phone or before a restore. Submit only if this is different work, or it will count twice.',
     duplicate: '%{hours} hours are left out',
     duplicateBody: 'Their days were already submitted with the same totals.',
-    identical: 'These hours were already submitted',
+    identical: 'Already submitted',
     identicalBody: 'Your entries will be linked to that submission. Nothing is sent twice.',
     blocked: "%{period} hasn't been reviewed yet",
     blockedBody:
       'Withdraw it to send all the hours together, or send these once it has been reviewed.',
-    withdrawEarlier: 'Withdraw earlier submission',
+    withdrawEarlier: 'Withdraw the earlier one',
   },
   withdraw: {
     action: 'Withdraw',
@@ -87,12 +88,12 @@ export const submissions = {
     failed: "%{period} wasn't sent",
     fixHint: 'Tap to see why',
     waiting: {
-      one: '1 submission not sent yet',
-      other: '%{count} submissions not sent yet',
+      one: '1 unsent submission',
+      other: '%{count} unsent submissions',
     },
     review: {
-      one: '1 timesheet to review',
-      other: '%{count} timesheets to review',
+      one: '1 submission to review',
+      other: '%{count} submissions to review',
     },
     reviewHint: 'Your crew is waiting',
     dismissLabel: 'Dismiss: %{title}',

@@ -6,14 +6,14 @@ export const account: Messages['account'] = {
   signedOut: 'Sin sesión',
   unavailable: {
     label: 'No disponible',
-    title: 'Las funciones de cuadrilla no están disponibles',
+    title: 'Las cuadrillas no están disponibles',
     message:
       'Esta versión de la app no está conectada a un servidor de cuadrillas. Puedes registrar tus horas como siempre.',
   },
   signIn: {
     action: 'Iniciar sesión',
-    title: 'Inicia sesión para unirte a tu cuadrilla',
-    message: 'Te enviaremos un código de 6 dígitos por correo. No necesitas contraseña.',
+    title: 'Únete a tu cuadrilla',
+    message: 'Inicia sesión con un código que te enviaremos por correo.',
     expiredTitle: 'Se cerró tu sesión',
     expiredMessage: 'Vuelve a iniciar sesión para enviar horas y ver las respuestas.',
     email: 'Correo',
@@ -31,16 +31,16 @@ export const account: Messages['account'] = {
   },
   name: {
     title: '¿Cómo te llamas?',
-    message: 'Tu empleador lo ve junto a tus horas.',
+    message: 'Tu empleador verá tu nombre junto a tus horas.',
     label: 'Tu nombre',
     continue: 'Continuar',
     change: 'Cambiar nombre',
     saved: 'Nombre guardado',
   },
   join: {
-    title: 'Unirse a una organización',
-    heading: 'Escribe tu código de cuadrilla',
-    message: 'Pídele a tu empleador el código de 8 caracteres.',
+    title: 'Organización',
+    heading: 'Escribe tu código',
+    message: 'Pídeselo a tu empleador. Tiene 8\u00A0letras y números.',
     label: 'Código de cuadrilla',
     action: 'Unirme',
     footnote:
@@ -59,7 +59,7 @@ export const account: Messages['account'] = {
     privacy: 'Solo ve tus totales diarios',
     member: 'Miembro de la cuadrilla',
     reviewer: 'Revisor',
-    inactiveTitle: 'El plan del empleador no está activo',
+    inactiveTitle: 'Plan del empleador inactivo',
     inactiveMessage: 'No se pueden enviar ni revisar horas hasta que se renueve.',
   },
   leave: {
@@ -75,9 +75,9 @@ export const account: Messages['account'] = {
     title: '¿Cerrar sesión?',
     message: 'Tus registros se quedan en este teléfono. Los enviados siguen bloqueados.',
     unsentMessage: {
-      one: 'Hay 1 envío sin mandar. Esperará en este teléfono hasta que vuelvas a iniciar sesión.',
+      one: 'Hay 1 envío en espera. Se queda en este teléfono hasta que vuelvas a iniciar sesión.',
       other:
-        'Hay %{count} envíos sin mandar. Esperarán en este teléfono hasta que vuelvas a iniciar sesión.',
+        'Hay %{count} envíos en espera. Se quedan en este teléfono hasta que vuelvas a iniciar sesión.',
     },
     done: 'Sesión cerrada',
   },
@@ -94,8 +94,8 @@ export const account: Messages['account'] = {
     nameRequired: 'Escribe tu nombre.',
     nameTooLong: 'Usa 60 caracteres o menos.',
     joinCode: 'El código de cuadrilla tiene 8 letras y números.',
-    timeout: 'El servidor tardó demasiado en responder. Intenta de nuevo.',
-    unreachable: 'No hay conexión con el servidor. Revisa tu conexión e intenta de nuevo.',
+    timeout: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',
+    unreachable: 'No se pudo conectar. Revisa tu internet e inténtalo de nuevo.',
     unauthenticated: 'Vuelve a iniciar sesión para continuar.',
   },
 };

@@ -23,7 +23,7 @@ export const billing: Messages['billing'] = {
     price: '%{price} al mes.',
     priceAfterTrial: 'Luego %{price} al mes.',
   },
-  savings: 'Ahorra %{percent}%',
+  savings: '−%{percent}%',
   trial: {
     day: {
       one: '1 día gratis',
@@ -64,7 +64,7 @@ export const billing: Messages['billing'] = {
     },
     nothingToRestore: {
       title: 'No hay ninguna suscripción',
-      body: 'Revisa que este teléfono use la cuenta de la tienda que compró Pro.',
+      body: 'Usa la cuenta de la tienda con la que compraste Pro.',
     },
   },
   activated: {

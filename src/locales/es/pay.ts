@@ -101,7 +101,7 @@ export const pay: Messages['pay'] = {
     multiplierUnit: '× tu tarifa',
     workweek: 'Inicio de semana',
     automatic: 'Automático',
-    automaticBody: '%{day}, según tu periodo de pago',
+    automaticBody: 'Según tu periodo: %{day}',
     example: 'Semana de ejemplo',
     exampleRate: 'a %{rate}/h',
     exampleDay: '%{day}: %{regular} normales, %{overtime} extra',

@@ -1,18 +1,18 @@
 import type { Messages } from '../en';
 
 export const review: Messages['review'] = {
-  title: 'Por revisar',
+  title: 'Revisar horas',
   toReview: 'Por revisar',
   hours: 'Horas',
   memberCount: {
-    one: '1 miembro',
-    other: '%{count} miembros',
+    one: '1 persona',
+    other: '%{count} personas',
   },
   pendingCount: {
     one: '1 pendiente',
     other: '%{count} pendientes',
   },
-  noMembersWaiting: 'Nadie espera',
+  noMembersWaiting: 'Sin pendientes',
   showMore: 'Ver más',
   tabs: {
     label: 'Envíos que se muestran',
@@ -25,14 +25,14 @@ export const review: Messages['review'] = {
       message: 'Los envíos nuevos aparecen aquí cuando tu cuadrilla los manda.',
     },
     reviewed: {
-      title: 'Aún no hay revisados',
+      title: 'Aún no has revisado nada',
       message: 'Aquí se guardan los envíos que apruebas o rechazas.',
     },
   },
   forbidden: {
-    title: 'Solo los revisores pueden ver esto',
-    message: 'Se necesita una cuenta de revisor en una organización con plan activo.',
-    action: 'Abrir cuenta',
+    title: 'Solo para revisores',
+    message: 'Necesitas ser revisor en una organización con plan activo.',
+    action: 'Ver mi cuenta',
   },
   invite: {
     title: 'Invita a tu cuadrilla',
@@ -54,7 +54,7 @@ export const review: Messages['review'] = {
   },
   payroll: {
     action: 'Exportar horas aprobadas',
-    hint: 'Un archivo CSV para la nómina',
+    hint: 'Un CSV para la nómina',
     exporting: 'Preparando el archivo…',
     sheetTitle: 'Fechas para exportar',
     currentPeriod: 'Este periodo: %{period}',
@@ -76,7 +76,7 @@ export const review: Messages['review'] = {
     sentBy: 'Enviado por %{email}',
     sentToday: '%{hours} horas · enviado hoy, %{time}',
     sentOn: '%{hours} horas · enviado el %{date}, %{time}',
-    additionalBody: 'Ya se aprobaron otras horas de este periodo. Estas se suman a ellas.',
+    additionalBody: 'Se suman a las horas ya aprobadas de este periodo.',
     ownHours: 'Otro revisor tiene que revisar tus propias horas.',
     approvedBy: 'Aprobado por %{name}',
     rejectedBy: 'Rechazado por %{name}',

@@ -7,6 +7,7 @@ export const submissions: Messages['submissions'] = {
   openPeriod: 'Abrir este periodo',
   dismiss: 'Descartar',
   showOlder: 'Ver anteriores',
+  loadFailed: 'No se cargaron las horas',
   refreshFailed: 'No se pudo actualizar',
   lostMessage:
     'Estas horas no le llegaron a tu empleador. Ya están desbloqueadas para que las envíes de nuevo.',
@@ -22,7 +23,7 @@ export const submissions: Messages['submissions'] = {
   },
   empty: {
     title: 'Aún no has enviado nada',
-    message: 'Abre un periodo de pago y toca Enviar para mandar sus totales diarios.',
+    message: 'Abre un periodo y toca Enviar para mandar tus totales diarios.',
     action: 'Abrir periodo de pago',
   },
   signedOut: {
@@ -33,11 +34,11 @@ export const submissions: Messages['submissions'] = {
     action: 'Enviar',
     title: 'Enviar horas',
     confirm: 'Enviar %{hours} horas',
-    link: 'Vincular estos registros',
+    link: 'Vincular registros',
     privacy:
       'Solo estos totales llegan a %{orgName}: sin obras, horarios, notas, tarifas ni ubicaciones. Tus registros se bloquean al enviarlos.',
-    notEnded: 'Este periodo no ha terminado',
-    notEndedBody: 'Termina el %{date}. Las horas posteriores necesitan otro envío.',
+    notEnded: 'El periodo sigue abierto',
+    notEndedBody: 'Termina el %{date}. Lo que falte irá en otro envío.',
     visits: {
       one: 'Hay 1 visita a obra sin registrar',
       other: 'Hay %{count} visitas a obra sin registrar',
@@ -56,7 +57,7 @@ export const submissions: Messages['submissions'] = {
     duplicateBody: 'Esos días ya se enviaron con los mismos totales.',
     identical: 'Estas horas ya se enviaron',
     identicalBody: 'Tus registros se vincularán a ese envío. Nada se envía dos veces.',
-    blocked: '%{period} aún no se revisa',
+    blocked: 'Sin revisar: %{period}',
     blockedBody: 'Retíralo para enviar todas las horas juntas, o envía estas cuando lo revisen.',
     withdrawEarlier: 'Retirar el envío anterior',
   },
@@ -84,16 +85,16 @@ export const submissions: Messages['submissions'] = {
     done: 'Registros desbloqueados',
   },
   notices: {
-    rejected: 'Se rechazó %{period}',
-    failed: 'No se envió %{period}',
+    rejected: 'Rechazado: %{period}',
+    failed: 'No se envió: %{period}',
     fixHint: 'Toca para ver el motivo',
     waiting: {
-      one: '1 envío sin mandar',
-      other: '%{count} envíos sin mandar',
+      one: '1 envío en espera',
+      other: '%{count} envíos en espera',
     },
     review: {
-      one: '1 hoja de horas por revisar',
-      other: '%{count} hojas de horas por revisar',
+      one: '1 envío por revisar',
+      other: '%{count} envíos por revisar',
     },
     reviewHint: 'Tu cuadrilla está esperando',
     dismissLabel: 'Descartar: %{title}',

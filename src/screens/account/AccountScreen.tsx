@@ -43,6 +43,7 @@ function OrganizationGroup({ member }: { member: CrewMember }): ReactElement {
   const { t } = useLocalization();
   return (
     <>
+      {member.planStatus === 'inactive' && <InactivePlanBanner />}
       <ListGroup title={t('account.organization.title')} footnote={t('account.join.footnote')}>
         <ListRow
           leading={<OrganizationLogo member={member} size={32} />}
@@ -52,7 +53,6 @@ function OrganizationGroup({ member }: { member: CrewMember }): ReactElement {
         <SubmissionsRow />
         {canReview(member) && <ReviewQueueRow />}
       </ListGroup>
-      {member.planStatus === 'inactive' && <InactivePlanBanner />}
     </>
   );
 }

@@ -12,6 +12,7 @@ import {
   StackPage,
   Text,
 } from '@/components';
+import { useIsShortWindow } from '@/hooks/windowSize';
 import { fontFamilies, spacing, typography } from '@/theme';
 
 /** For a field that takes a short code. */
@@ -48,6 +49,8 @@ export function FormStep({
   onBack,
 }: FormStepProps): ReactElement {
   const navigation = useNavigation();
+  // In a short window the keyboard leaves room for the question and its field only.
+  const hasIcon = !useIsShortWindow();
   return (
     <StackPage
       title={title}
@@ -55,7 +58,7 @@ export function FormStep({
       footer={<Button {...submitAction} />}
     >
       <Card hero tone="primary" gap="lg">
-        <HeroRings icon={icon} size={132} />
+        {hasIcon && <HeroRings icon={icon} size={132} />}
         <Stack gap="xs">
           <Text role="heading" variant="heading" align="center">
             {heading}

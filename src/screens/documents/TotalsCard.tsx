@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Icon, Row, Stack, Text } from '@/components';
 import { formatDecimalHours, formatDuration } from '@/domain/duration';
+import { useIsShortWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing } from '@/theme';
-
-/** Below this window height, at the default text size, the pinned card omits its caption. */
-const MIN_REGULAR_HEIGHT = 700;
 
 interface TotalsCardProps {
   label: string;
@@ -20,8 +18,7 @@ interface TotalsCardProps {
 
 export function TotalsCard({ label, minutes, amount, omitsTime }: TotalsCardProps): ReactElement {
   const { t, formatMinutes } = useLocalization();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortWindow();
   const duration = formatDuration(minutes);
   const decimalHours = t('common.hours', { hours: formatDecimalHours(minutes) });
   return (

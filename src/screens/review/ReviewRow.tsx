@@ -7,12 +7,13 @@ import { formatDuration } from '@/domain/duration';
 import { useLocalization } from '@/locales/LocalizationContext';
 
 import { StatusBadge } from '../submissions/StatusBadge';
-import { usePeriodLabel } from '../submissions/usePeriodLabel';
+import { usePeriodFormatter } from '../submissions/usePeriodFormatter';
 
 export function ReviewRow({ submission }: { submission: ReviewSubmission }): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const periodLabel = usePeriodLabel(submission);
+  const formatPeriod = usePeriodFormatter();
+  const periodLabel = formatPeriod(submission);
   const name = submission.memberName;
   const duration = formatDuration(submission.totalMinutes);
   const isPending = submission.status === 'pending';

@@ -10,6 +10,7 @@ import { useLocalization } from '@/locales/LocalizationContext';
 import type { Clock } from '@/ports/clock';
 
 import { AdditionalHoursNotice } from './AdditionalHoursNotice';
+import { CommentBox } from '../submissions/CommentBox';
 import { DayTotalsGroup } from '../submissions/DayTotalsGroup';
 import { StatusBadge, useStatusAppearance } from '../submissions/StatusBadge';
 
@@ -58,7 +59,7 @@ function DecisionBanner({ submission }: { submission: ReviewSubmission }): React
       title={reviewerName ? t(`review.detail.${status}By`, { name: reviewerName }) : label}
       body={formatDate(toLocalDate(parseServerTime(decidedAt, clock)), 'shortWithYear')}
     >
-      {comment ? <Text selectable>{comment}</Text> : null}
+      {comment ? <CommentBox comment={comment} /> : null}
     </Banner>
   );
 }

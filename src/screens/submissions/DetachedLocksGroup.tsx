@@ -28,8 +28,6 @@ function DetachedLockRow({ lock }: { lock: SubmissionLock }): ReactElement {
 
   return (
     <ListRow
-      icon="lock-closed"
-      tone="neutral"
       title={period}
       subtitle={t('common.hours', { hours: formatDuration(lock.totalMinutes) })}
       trailing={

@@ -15,6 +15,7 @@ export function QueryErrorState({ query }: FailedQueryProps): ReactElement {
   const { refreshing, onRefresh } = useManualRefresh(query.refetch);
   return (
     <ErrorState
+      title={localization.t('submissions.loadFailed')}
       message={getErrorMessage(query.error, localization)}
       retrying={refreshing}
       onRetry={onRefresh}

@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 
 import { CommentBox } from './CommentBox';
 import { StatusBadge } from './StatusBadge';
-import { usePeriodLabel } from './usePeriodLabel';
+import { usePeriodFormatter } from './usePeriodFormatter';
 
 interface SubmissionCardProps {
   record: SubmissionRecord;
@@ -25,7 +25,8 @@ export function SubmissionCard({
 }: SubmissionCardProps): ReactElement {
   const { t } = useLocalization();
   const dismissRecord = useDismissRecord();
-  const periodLabel = usePeriodLabel(record);
+  const formatPeriod = usePeriodFormatter();
+  const periodLabel = formatPeriod(record);
   const hasFailed = record.status === 'failed';
   const comment = record.comment ?? (hasFailed ? t('submissions.lostMessage') : null);
   const details = [

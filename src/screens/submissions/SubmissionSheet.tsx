@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import { Button, Card, ListRow, Sheet } from '@/components';
 import { isUndecided, type SubmissionRecord } from '@/domain/crew/history';
-import { getPeriod } from '@/domain/crew/submission';
 import { formatDuration } from '@/domain/duration';
 import { useLocalization } from '@/locales/LocalizationContext';
 
 import { DayTotalsGroup } from './DayTotalsGroup';
 import { StatusBadge } from './StatusBadge';
+import { usePeriodFormatter } from './usePeriodFormatter';
 import { WithdrawButton } from './WithdrawButton';
 
 interface SubmissionSheetProps {
@@ -24,7 +24,8 @@ export function SubmissionSheet({
   onClose,
   onOpenPeriod,
 }: SubmissionSheetProps): ReactElement | null {
-  const { t, formatDateRange } = useLocalization();
+  const { t } = useLocalization();
+  const formatPeriod = usePeriodFormatter();
   const [opensPeriod, setOpensPeriod] = useState(false);
   // Keeps the last record on screen while the sheet closes.
   const [record, setRecord] = useState(selectedRecord);
@@ -51,7 +52,7 @@ export function SubmissionSheet({
   return (
     <Sheet
       visible={selectedRecord !== null}
-      title={formatDateRange(getPeriod(record), 'monthDayYear')}
+      title={formatPeriod(record)}
       footer={footer}
       onClose={onClose}
       onClosed={() => opensPeriod && onOpenPeriod(record)}
