@@ -119,6 +119,7 @@ test('correcting an invoice after a shortened entry replaces it', async ({ app }
 
 test('a site without a rate blocks the invoice until it has one', async ({ app, page }) => {
   await openExport(app, 'invoice', { ...DATA, settings: {} });
+  await expect(app.getText('Set one to bill 10 h at Maple Remodel.')).toBeVisible();
   await expect(app.getButton('Continue')).toBeDisabled();
 
   await app.pressButton('Set a rate');

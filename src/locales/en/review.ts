@@ -85,7 +85,7 @@ export const review = {
   overlap: {
     title: '%{hours} hours are already approved on these days',
     body: 'Check that this is extra work, not the same hours sent again.',
-    day: '%{approvedHours} approved + %{hours} new',
+    day: '%{approvedHours} approved +\u00A0%{hours}\u00A0new',
     confirmTitle: 'Add to hours already approved?',
     confirmMessage:
       "These days already have %{approvedHours} approved hours. Payroll will count %{hours} more, and an approval can't be undone.",

@@ -87,7 +87,7 @@ export const review: Messages['review'] = {
   overlap: {
     title: 'Ya hay %{hours} horas aprobadas en estos días',
     body: 'Revisa que sea trabajo adicional y no las mismas horas enviadas otra vez.',
-    day: '%{approvedHours} aprobadas + %{hours} nuevas',
+    day: '%{approvedHours} aprobadas +\u00A0%{hours}\u00A0nuevas',
     confirmTitle: '¿Sumar a las horas ya aprobadas?',
     confirmMessage:
       'Estos días ya tienen %{approvedHours} horas aprobadas. La nómina contará %{hours} más, y una aprobación no se puede deshacer.',

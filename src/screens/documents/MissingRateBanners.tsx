@@ -18,8 +18,11 @@ export function MissingRateBanners({ siteTotals }: { siteTotals: SiteTotal[] }):
         <Banner
           key={site?.id}
           tone="danger"
-          title={t('documents.invoice.unratedTitle', { site: getSiteName(site, t) })}
-          body={t('documents.invoice.unratedBody', { duration: formatMinutes(minutes) })}
+          title={t('documents.invoice.unratedTitle')}
+          body={t('documents.invoice.unratedBody', {
+            duration: formatMinutes(minutes),
+            site: getSiteName(site, t),
+          })}
           action={{ label: t('pay.rates.setRate'), onPress: () => rateSheet.open(site) }}
         />
       ))}

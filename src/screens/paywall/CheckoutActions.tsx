@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Row, Stack, Text } from '@/components';
+import { Button, Stack, Text } from '@/components';
 import type { Product } from '@/domain/billing';
 import type { Checkout } from '@/hooks/billing';
 import { useLocalization } from '@/locales/LocalizationContext';
@@ -29,13 +29,13 @@ function RenewalTerms({ product }: Pick<CheckoutActionsProps, 'product'>): React
       ]
     : [t('billing.staysFree')];
   return (
-    <Row accessible wrap gap="none" justify="center" style={styles.renewalTerms}>
+    <View accessible style={styles.renewalTerms}>
       {sentences.map((sentence) => (
         <Text key={sentence} variant="caption" tone="secondary" align="center">
           {sentence}
         </Text>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -73,5 +73,10 @@ export function CheckoutActions({
 }
 
 const styles = StyleSheet.create({
-  renewalTerms: { columnGap: spacing.xs },
+  renewalTerms: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
 });
