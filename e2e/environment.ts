@@ -5,7 +5,7 @@ export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8091);
 export const SERVER_PORT = Number(process.env.SERVER_PORT ?? 8090);
 export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
