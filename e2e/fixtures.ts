@@ -24,6 +24,8 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
     });
     await provide(new PreviewApp(page, locale?.startsWith('es') ? 'es' : 'en'));
     expect(consoleProblems).toEqual([]);
+    // i18n-js renders this marker for a placeholder that was given no value.
+    await expect(page.getByText('[missing')).toHaveCount(0);
   },
 });
 
