@@ -1,5 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
-import { addDays as addDaysToDate, differenceInCalendarDays } from 'date-fns';
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;

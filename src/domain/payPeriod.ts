@@ -1,4 +1,6 @@
-import { addMonths, differenceInCalendarMonths, lastDayOfMonth } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import {
   addDays,
