@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { Stack } from '@/components';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { NativeViews } from '@/ports/nativeViews';
 import { AppShell } from '@/shell/AppShell';
@@ -14,11 +14,13 @@ import { FakeNotificationBanner } from './FakeNotificationBanner';
 import { FakePermissionDialog } from './FakePermissionDialog';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSiteMap } from './FakeSiteMap';
-import { FakeStatusBar } from './FakeStatusBar';
+import { FakeStatusBar, STATUS_BAR_HEIGHT } from './FakeStatusBar';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
 /** False simulates an Android build without a maps key. */
 const hasMap = createStoredCell(localStorage, 'hasMap', true);
+
+const SAFE_AREA_INSETS = { top: STATUS_BAR_HEIGHT, right: 0, bottom: 0, left: 0 };
 
 const BROWSER_VIEWS: NativeViews = {
   SiteMap: hasMap.get() ? FakeSiteMap : null,
@@ -33,15 +35,15 @@ const BROWSER_VIEWS: NativeViews = {
 export default function BrowserPreview(): ReactElement {
   return (
     <AppShell loadContext={loadContext} views={BROWSER_VIEWS}>
-      <FakeStatusBar />
-      <Stack flex gap="none">
+      <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
+        <FakeStatusBar />
         <AppNavigator />
         <FakeNotificationBanner />
-      </Stack>
-      <FakePermissionDialog />
-      <FakeSystemSettings />
-      <FakeShareSheet />
-      <FakeSubscriptionPage billing={device.billing} />
+        <FakePermissionDialog />
+        <FakeSystemSettings />
+        <FakeShareSheet />
+        <FakeSubscriptionPage billing={device.billing} />
+      </SafeAreaInsetsContext>
     </AppShell>
   );
 }

@@ -7,6 +7,7 @@ import { useCell } from '@dev/useCell';
 
 import { device } from './browserApp';
 import { FakeNotificationCard } from './FakeNotificationCard';
+import { STATUS_BAR_HEIGHT } from './FakeStatusBar';
 
 const BANNER_DURATION_MS = 15 * SECOND_MS;
 
@@ -36,5 +37,5 @@ export function FakeNotificationBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', top: 0, left: spacing.sm, right: spacing.sm },
+  banner: { position: 'absolute', top: STATUS_BAR_HEIGHT, left: spacing.sm, right: spacing.sm },
 });

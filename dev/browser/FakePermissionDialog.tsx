@@ -3,6 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconTile, Stack, Text } from '@/components';
 import type { PermissionName } from '@/domain/permissions';
+import systemTexts from '@/locales/system/en.json';
 import { spacing, useTheme } from '@/theme';
 import { useCell } from '@dev/useCell';
 
@@ -12,6 +13,12 @@ const QUESTIONS: Record<PermissionName, string> = {
   foregroundLocation: 'Allow Jobsite Timesheet to use your location?',
   backgroundLocation: 'Allow Jobsite Timesheet to use your location all the time?',
   notifications: 'Allow Jobsite Timesheet to send you notifications?',
+};
+
+const REASONS: Record<PermissionName, string> = {
+  foregroundLocation: systemTexts.NSLocationWhenInUseUsageDescription,
+  backgroundLocation: systemTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
+  notifications: 'They appear as banners at the top of the screen.',
 };
 
 export function FakePermissionDialog(): ReactElement | null {
@@ -29,6 +36,9 @@ export function FakePermissionDialog(): ReactElement | null {
             />
             <Text variant="headline" align="center">
               {QUESTIONS[dialog.name]}
+            </Text>
+            <Text variant="caption" tone="secondary" align="center">
+              {REASONS[dialog.name]}
             </Text>
           </Stack>
           <Button variant="tinted" tone="info" label="Allow" onPress={() => dialog.answer(true)} />

@@ -12,6 +12,8 @@ import { useCell } from '@dev/useCell';
 import { device } from './browserApp';
 import { PreviewPanel } from './panel/PreviewPanel';
 
+export const STATUS_BAR_HEIGHT = 36;
+
 /** Shows the simulated time, and holds the dev panel's handle so that it covers no content. */
 export function FakeStatusBar(): ReactElement {
   const { colors } = useTheme();
@@ -45,6 +47,12 @@ export function FakeStatusBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 36, paddingHorizontal: spacing.xl },
-  handle: { minHeight: 36, justifyContent: 'center' },
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    width: '100%',
+    height: STATUS_BAR_HEIGHT,
+    paddingHorizontal: spacing.xl,
+  },
+  handle: { minHeight: STATUS_BAR_HEIGHT, justifyContent: 'center' },
 });

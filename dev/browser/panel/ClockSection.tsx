@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Chip, Row, SectionHeading, Stack } from '@/components';
+import { Button, Row, SectionHeading, Stack } from '@/components';
 import { MINUTE_MS } from '@/domain/dates';
 import { useNow, useToday } from '@/hooks/time';
 import { useLocalization } from '@/locales/LocalizationContext';
@@ -20,8 +21,11 @@ export function ClockSection(): ReactElement {
       <SectionHeading title="Move the clock forward" value={`${date}, ${time}`} />
       <Row wrap gap="sm">
         {STEP_MINUTES.map((minutes) => (
-          <Chip
+          <Button
             key={minutes}
+            variant="tinted"
+            size="small"
+            style={styles.step}
             label={`+${formatMinutes(minutes)}`}
             onPress={() => void previewControls.advanceClock(minutes * MINUTE_MS)}
           />
@@ -30,3 +34,7 @@ export function ClockSection(): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, flexBasis: '30%' },
+});

@@ -21,12 +21,14 @@ export function DataSection({ onDone }: { onDone: () => void }): ReactElement {
       <ListRow
         icon="albums"
         title="Load sample data"
+        chevron={false}
         onPress={() => void previewControls.loadSampleData().then(onDone)}
       />
       <ListRow
         icon="phone-portrait"
         tone="info"
         title="Switch away and back"
+        chevron={false}
         onPress={() => {
           previewControls.reopenApp();
           onDone();
@@ -43,6 +45,7 @@ export function DataSection({ onDone }: { onDone: () => void }): ReactElement {
         icon="refresh"
         tone="danger"
         title="Reset to a fresh install"
+        chevron={false}
         onPress={() => void resetPreview()}
       />
     </ListGroup>

@@ -39,11 +39,8 @@ export function PositionSection({ sites, onMove }: PositionSectionProps): ReactE
             icon={isInside ? 'car' : 'location'}
             iconColor={site.color}
             title={`${isInside ? 'Leave' : 'Arrive at'} ${site.name}`}
-            subtitle={
-              isInside
-                ? 'The phone is here now. Skips the 3 min until the notification.'
-                : undefined
-            }
+            subtitle={isInside ? 'Skips 3 min ahead, to the reminder' : undefined}
+            chevron={false}
             onPress={() => {
               void (isInside ? leaveAndAdvanceClock() : previewControls.moveTo(site));
               onMove();
@@ -56,7 +53,8 @@ export function PositionSection({ sites, onMove }: PositionSectionProps): ReactE
           icon="walk"
           tone="neutral"
           title="Step outside"
-          subtitle="Skips no time, so that a quick return counts as GPS noise."
+          subtitle="A quick return counts as GPS noise"
+          chevron={false}
           onPress={() => void previewControls.leaveSites()}
         />
       )}

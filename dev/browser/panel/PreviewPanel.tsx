@@ -1,6 +1,6 @@
 import { type ReactElement, Suspense } from 'react';
 
-import { Sheet } from '@/components';
+import { SectionHeading, Sheet } from '@/components';
 import { listActiveSites } from '@/db/sites';
 import { useLocalQuery } from '@/hooks/localData';
 import { PushSection } from '@dev/crew/PushSection';
@@ -29,6 +29,7 @@ export function PreviewPanel({ visible, onClose }: PreviewPanelProps): ReactElem
     <Sheet visible={visible} title="Dev panel" onClose={onClose}>
       <ClockSection />
       <PositionSection sites={sites} onMove={onClose} />
+      {notifications.length > 0 && <SectionHeading title="Notification center" />}
       {visible &&
         notifications.map((request) => (
           <FakeNotificationCard key={request.id} request={request} onClose={onClose} />
