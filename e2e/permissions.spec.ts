@@ -85,7 +85,7 @@ for (const [fixLabel, settingName, permissions] of [
     await app.pressButton(fixLabel);
     await toggleSystemSetting(app, settingName);
 
-    await expect(app.getText('Reminders can work')).toBeVisible();
+    await expect(app.getText('Ready for reminders')).toBeVisible();
     await app.pressButton('Back');
     await expect(getRow(app, site.name)).toContainText('Active');
     await app.moveTo(site);

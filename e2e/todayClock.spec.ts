@@ -232,7 +232,7 @@ test.describe('on the clock since 7:02', () => {
   test('an open break can be ended after Pro expires', async ({ app, page }) => {
     await grantPro(app);
     await app.pressButton('Start Break');
-    await app.getText('On a break').waitFor();
+    await app.getText('On break').waitFor();
     await expirePro(app);
     await setClock(app, '11:30');
 

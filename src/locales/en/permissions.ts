@@ -6,11 +6,11 @@ export const permissions = {
     "Your phone didn't say what this app is allowed to do. You can still clock in and out.",
   openSettings: 'Open phone settings',
   summary: {
-    readyTitle: 'Reminders can work',
-    readyBody: 'Your phone allows everything that arrival and departure reminders need.',
+    readyTitle: 'Ready for reminders',
+    readyBody: 'Your phone allows everything they need.',
     blockedBody: {
-      one: '1 setting needs a change. Clock In and Clock Out work either way.',
-      other: '%{count} settings need a change. Clock In and Clock Out work either way.',
+      one: '1 setting needs a change. You can still clock in and out.',
+      other: '%{count} settings need a change. You can still clock in and out.',
     },
     noSitesTitle: 'No jobsite has reminders on',
     noSitesBody: 'Your phone is ready. Add a jobsite, or turn on "Remind me here" for one.',
@@ -50,14 +50,14 @@ export const permissions = {
     alwaysBody: 'Some phones say "Allow all the time"',
     notificationsTitle: 'Allow notifications',
     notificationsBody: 'One tap records the time',
-    privacy: 'Your location stays on this phone. No trail is kept.',
+    privacy: 'Your location stays on this phone.\nNo trail is kept.',
     accept: 'Continue',
     decline: 'Not now',
     enabled: 'Reminders are on',
   },
   readingErrors: {
     locationOff: "Your phone's location is off. Turn it on and try again.",
-    locationDenied: "This needs location access, and the app doesn't have it.",
+    locationDenied: 'Location access is off for this app. Allow it and try again.',
     locationApproximate:
       'Your phone gives this app only an approximate location. Turn on "Precise" and try again.',
     noPosition: "Your phone couldn't find its location. Step into the open and try again.",
@@ -71,7 +71,7 @@ export const permissions = {
   events: {
     title: 'Recent arrivals and departures',
     empty: 'Nothing yet',
-    emptyBody: 'They show up after your next visit to a jobsite.',
+    emptyBody: 'Your next jobsite visit shows up here.',
     enter: 'Arrived',
     exit: 'Left',
     wifi: 'Joined Wi-Fi',

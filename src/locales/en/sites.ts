@@ -53,7 +53,7 @@ export const sites = {
     delete: 'Delete site',
     deleteTitle: 'Delete %{name}?',
     deleteBody:
-      'Its reminders stop and it leaves your list. The hours you recorded there are kept and show "(deleted site)".',
+      'Its reminders stop and it leaves your list. The hours you recorded there are kept.',
     deleted: '%{name} deleted',
     missingTitle: 'This site was deleted',
     missingBody: 'The hours you recorded there are still in Entries.',

@@ -8,14 +8,14 @@ export const permissions: Messages['permissions'] = {
     'Tu teléfono no indicó qué permisos tiene la app. Aún puedes marcar entrada y salida.',
   openSettings: 'Abrir ajustes del teléfono',
   summary: {
-    readyTitle: 'Los recordatorios pueden funcionar',
-    readyBody: 'Tu teléfono permite todo lo que necesitan los recordatorios de llegada y salida.',
+    readyTitle: 'Recordatorios listos',
+    readyBody: 'Tu teléfono permite todo lo que necesitan.',
     blockedBody: {
-      one: 'Falta cambiar 1 ajuste. Igual puedes marcar entrada y salida.',
-      other: 'Falta cambiar %{count} ajustes. Igual puedes marcar entrada y salida.',
+      one: 'Falta cambiar 1 ajuste. Aún puedes marcar entrada y salida.',
+      other: 'Falta cambiar %{count} ajustes. Aún puedes marcar entrada y salida.',
     },
     noSitesTitle: 'Ninguna obra tiene recordatorios',
-    noSitesBody: 'Tu teléfono está listo. Agrega una obra o activa "Recordarme aquí" en una.',
+    noSitesBody: 'Tu teléfono está listo. Agrega una obra o activa "Avisarme aquí" en una.',
   },
   checklist: {
     title: 'Lo que necesitan los recordatorios',
@@ -49,7 +49,7 @@ export const permissions: Messages['permissions'] = {
     },
   },
   explainer: {
-    title: 'Activa los recordatorios',
+    title: 'Activar recordatorios',
     disclosure:
       'Jobsite Timesheet usa tu ubicación para recordarte marcar entrada y salida en tus obras, incluso cuando la app está cerrada o no está en uso.',
     locationTitle: 'Permite la ubicación',
@@ -58,28 +58,28 @@ export const permissions: Messages['permissions'] = {
     alwaysBody: 'O "Permitir todo el tiempo"',
     notificationsTitle: 'Permite las notificaciones',
     notificationsBody: 'Un toque registra la hora',
-    privacy: 'Tu ubicación se queda en este teléfono. No se guarda tu recorrido.',
+    privacy: 'Tu ubicación se queda en este teléfono.\nNo se guarda tu recorrido.',
     accept: 'Continuar',
     decline: 'Ahora no',
     enabled: 'Recordatorios activados',
   },
   readingErrors: {
     locationOff: 'La ubicación de tu teléfono está apagada. Actívala e intenta de nuevo.',
-    locationDenied: 'Esto necesita acceso a la ubicación y la app no lo tiene.',
+    locationDenied: 'La app no tiene acceso a tu ubicación. Permítelo e intenta de nuevo.',
     locationApproximate:
       'Tu teléfono solo le da a esta app una ubicación aproximada. Activa "Precisa" e intenta de nuevo.',
     noPosition: 'Tu teléfono no encontró su ubicación. Sal a un lugar abierto e intenta de nuevo.',
     noNetwork: 'Tu teléfono no está en una red Wi-Fi o no comparte su nombre. Puedes escribirlo.',
   },
   test: {
-    send: 'Enviar un recordatorio de prueba',
+    send: 'Probar un recordatorio',
     sent: 'Recordatorio de prueba enviado',
     notificationsOff: 'Primero permite las notificaciones y luego repite la prueba.',
   },
   events: {
     title: 'Llegadas y salidas recientes',
     empty: 'Nada todavía',
-    emptyBody: 'Aparecen después de tu próxima visita a una obra.',
+    emptyBody: 'Aquí verás tu próxima visita a una obra.',
     enter: 'Llegaste',
     exit: 'Saliste',
     wifi: 'Conexión Wi-Fi',

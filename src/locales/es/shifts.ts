@@ -10,7 +10,7 @@ export const shifts: Messages['shifts'] = {
     startCorrected: 'Nueva hora de entrada: %{time}',
     siteChanged: 'La obra cambió a %{site}',
     discarded: 'Turno descartado',
-    breakStarted: 'Inicio del descanso: %{time}',
+    breakStarted: 'En descanso: %{time}',
     breakEnded: 'Fin del descanso: %{time}',
     dismissed: 'Recordatorio descartado',
   },

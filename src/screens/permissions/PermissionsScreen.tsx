@@ -10,7 +10,8 @@ import { PermissionChecklist } from './PermissionChecklist';
 import { ReadinessBanner } from './ReadinessBanner';
 import { RecentEventList } from './RecentEventList';
 
-const STATUS_SKELETON_HEIGHT = 350;
+/** Together as high as the banner and the checklist. */
+const STATUS_SKELETON = { count: 4, height: 78 };
 
 const TIPS = [
   { key: 'forceQuit', icon: 'phone-portrait' },
@@ -37,7 +38,7 @@ export function PermissionsScreen({ navigation }: StackScreenProps<'Permissions'
 
   return (
     <StackPage title={t('permissions.title')} onBack={navigation.goBack}>
-      {isPending && <Skeleton height={STATUS_SKELETON_HEIGHT} />}
+      {isPending && <Skeleton {...STATUS_SKELETON} />}
       {error && <ErrorState message={t('permissions.statusUnavailable')} onRetry={refetch} />}
       {status && !error && (
         <>

@@ -5,6 +5,7 @@ import { DAY_MS, toLocalDate } from '@/domain/dates';
 import { EVENT_RETENTION_MS } from '@/domain/detection/constants';
 import { useRecentEvents } from '@/hooks/prompts';
 import { useClock } from '@/hooks/time';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { getSiteName } from '@/locales/siteName';
 
@@ -16,6 +17,7 @@ const EVENT_STYLES = {
 
 export function RecentEventList(): ReactElement {
   const { t, formatDate, formatTime } = useLocalization();
+  const isNarrow = useIsNarrowWindow();
   const clock = useClock();
   const events = useRecentEvents();
 
@@ -36,7 +38,7 @@ export function RecentEventList(): ReactElement {
         const key = signal === 'wifi' ? 'wifi' : kind;
         const zonedTime = { at, offsetMinutes: clock.getUtcOffsetMinutes(at) };
         const time = formatTime(zonedTime);
-        const date = formatDate(toLocalDate(zonedTime), 'short');
+        const date = formatDate(toLocalDate(zonedTime), isNarrow ? 'monthDay' : 'short');
         return (
           <ListRow
             key={id}

@@ -23,6 +23,13 @@ const COLOR_NAMES = {
 /** Narrower than other controls, so that one row holds every color on most phones. */
 const MIN_SWATCH_WIDTH = 44;
 
+/** Moves the outer dots inward within their touch targets, into line with the field above. */
+const MAX_DOT_OFFSET = 9;
+
+function getDotOffset(index: number): number {
+  return MAX_DOT_OFFSET * (1 - (2 * index) / (SITE_COLORS.length - 1));
+}
+
 export function ColorField({ form }: SiteFormProps): ReactElement {
   const { t } = useLocalization();
   const { field } = useController({ control: form.control, name: 'color' });
@@ -36,7 +43,7 @@ export function ColorField({ form }: SiteFormProps): ReactElement {
 
   return (
     <Row wrap gap="none" role="radiogroup" aria-label={t('sites.editor.color')} style={styles.row}>
-      {SITE_COLORS.map((color) => (
+      {SITE_COLORS.map((color, index) => (
         <Touchable
           key={color}
           role="radio"
@@ -45,7 +52,13 @@ export function ColorField({ form }: SiteFormProps): ReactElement {
           onPress={() => selectColor(color)}
           style={[styles.swatch, { width: `${(100 * rowCount) / SITE_COLORS.length}%` }]}
         >
-          <View style={[styles.ring, color === field.value && { borderColor: color }]}>
+          <View
+            style={[
+              styles.ring,
+              rowCount === 1 && { left: getDotOffset(index) },
+              color === field.value && { borderColor: color },
+            ]}
+          >
             <ColorDot color={color} size={26} />
           </View>
         </Touchable>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Button, Card, Stack } from '@/components';
 import { formatCoordinates } from '@/domain/siteCoordinates';
 import { useNativeViews } from '@/hooks/appContext';
+import { useIsShortWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { radius, spacing, useTheme } from '@/theme';
 
@@ -15,11 +16,13 @@ import { usePinField } from './usePinField';
 import { ReadingError } from '../permissions/ReadingError';
 
 const MAP_HEIGHT = 216;
+const SHORT_MAP_HEIGHT = 176;
 
 export function LocationCard({ form }: SiteFormProps): ReactElement {
   const { t } = useLocalization();
   const { colors, shadows } = useTheme();
   const { SiteMap } = useNativeViews();
+  const isShort = useIsShortWindow();
   const pin = usePinField({ form });
   const color = useWatch({ control: form.control, name: 'color' });
   const { field: radiusField } = useController({ control: form.control, name: 'radiusM' });
@@ -35,7 +38,7 @@ export function LocationCard({ form }: SiteFormProps): ReactElement {
   return (
     <Card padding="none" gap="none">
       {SiteMap && (
-        <View style={styles.map}>
+        <View style={[styles.map, { height: isShort ? SHORT_MAP_HEIGHT : MAP_HEIGHT }]}>
           <SiteMap
             pin={pin.coordinates}
             radiusM={radiusField.value}
@@ -72,16 +75,15 @@ export function LocationCard({ form }: SiteFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   map: {
-    height: MAP_HEIGHT,
     overflow: 'hidden',
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   mapHint: {
     position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    right: spacing.md,
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
     pointerEvents: 'none',
   },
   mapButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, maxWidth: '90%' },

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import { Icon, IconButton, Row, Text, useAnnouncement } from '@/components';
+import { Icon, IconButton, Row, Stack, Text, useAnnouncement } from '@/components';
 import { MAX_RADIUS_M, MIN_RADIUS_M, MIN_RELIABLE_RADIUS_M } from '@/domain/site';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { sizes, spacing, useTheme } from '@/theme';
@@ -34,7 +34,7 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactEle
   }
 
   return (
-    <View>
+    <Stack gap="xs">
       <Row wrap align="baseline">
         <Text weight="semibold" style={styles.label}>
           {t('sites.editor.radius')}
@@ -99,7 +99,7 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactEle
           </Text>
         </Row>
       ) : null}
-    </View>
+    </Stack>
   );
 }
 

@@ -15,6 +15,7 @@ import {
 import { formatDuration } from '@/domain/duration';
 import type { DetectionStatus } from '@/domain/site';
 import type { SiteSummary } from '@/hooks/sites';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing } from '@/theme';
 
@@ -49,6 +50,7 @@ function SiteAttribute({ icon, text }: { icon: IconName; text: string }): ReactE
 export function SiteCard({ site, periodMinutes, status, onPress }: SiteCardProps): ReactElement {
   const { t, formatDistance } = useLocalization();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const labels = {
     name: site.name,
     client: site.clientName ?? t('sites.list.noClient'),
@@ -61,7 +63,7 @@ export function SiteCard({ site, periodMinutes, status, onPress }: SiteCardProps
   return (
     <Card aria-label={t('sites.list.cardLabel', labels)} onPress={onPress} style={styles.card}>
       <Row gap="md" align="flex-start">
-        <IconTile icon="location" color={site.color} size={40} />
+        <IconTile icon="location" color={site.color} size={isNarrow ? 32 : 40} />
         <Row flex wrap>
           <View style={[styles.names, { flexBasis }]}>
             <Text variant="headline">{labels.name}</Text>
@@ -69,7 +71,13 @@ export function SiteCard({ site, periodMinutes, status, onPress }: SiteCardProps
               {labels.client}
             </Text>
           </View>
-          {status && <Badge {...BADGE_STYLES[status]} label={labels.status} />}
+          {status && (
+            <Badge
+              {...BADGE_STYLES[status]}
+              icon={isNarrow ? undefined : BADGE_STYLES[status].icon}
+              label={labels.status}
+            />
+          )}
         </Row>
       </Row>
       <Divider />
@@ -79,7 +87,11 @@ export function SiteCard({ site, periodMinutes, status, onPress }: SiteCardProps
           {networkCount > 0 && (
             <SiteAttribute
               icon="wifi"
-              text={t('sites.list.networkCount', { count: networkCount })}
+              text={
+                isNarrow
+                  ? String(networkCount)
+                  : t('sites.list.networkCount', { count: networkCount })
+              }
             />
           )}
         </Row>

@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { Button, Card, HeroRings, ListGroup, ListRow, Stack, Text } from '@/components';
+import { Button, HeroRings, ListGroup, ListRow, Stack, Text } from '@/components';
 import { useIsCrewMember } from '@/hooks/account';
+import { useIsShortWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 
-/** Below this window height the illustration shrinks, so that both buttons stay in view. */
-const MIN_REGULAR_HEIGHT = 720;
+import { HeroCard } from './HeroCard';
 
 export function FirstLaunch({ onClockIn }: { onClockIn: () => void }): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const isCrewMember = useIsCrewMember();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   return (
     <>
-      <Card hero tone="primary">
-        <HeroRings icon="location" size={height < MIN_REGULAR_HEIGHT ? 112 : 160} />
+      <HeroCard tone="primary">
+        <HeroRings icon="location" size={isShort ? 112 : 160} />
         <Stack gap="sm">
           <Text role="heading" variant="heading" align="center">
             {t('sites.list.emptyTitle')}
@@ -38,7 +37,7 @@ export function FirstLaunch({ onClockIn }: { onClockIn: () => void }): ReactElem
           label={t('today.firstLaunch.clockIn')}
           onPress={onClockIn}
         />
-      </Card>
+      </HeroCard>
       <ListGroup>
         <ListRow
           icon="phone-portrait"

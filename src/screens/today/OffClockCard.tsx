@@ -1,16 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Icon, IconTile, Row, Stack, Text, Touchable } from '@/components';
+import { Button, Icon, IconTile, Row, Stack, Text, Touchable } from '@/components';
 import type { Site } from '@/domain/site';
 import { type TodayOverview, useSelectableSite } from '@/hooks/today';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { getSiteName } from '@/locales/siteName';
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
+import { HeroCard } from './HeroCard';
 import { OffClockStatus } from './OffClockStatus';
 import type { SiteRequest } from './useClockActions';
-import { useIsNarrow } from './useIsNarrow';
 
 interface OffClockCardProps {
   overview: TodayOverview;
@@ -31,7 +32,7 @@ interface SiteSelectorProps {
 function SiteSelector({ site, caption, onPress }: SiteSelectorProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowWindow();
   const name = site === undefined ? t('today.offClock.chooseSite') : getSiteName(site, t);
   return (
     <Touchable
@@ -41,11 +42,9 @@ function SiteSelector({ site, caption, onPress }: SiteSelectorProps): ReactEleme
     >
       <IconTile icon="location" tone="neutral" color={site?.color} size={isNarrow ? 32 : 44} />
       <Stack flex gap="none">
-        <Text variant="headline" numberOfLines={3}>
-          {name}
-        </Text>
+        <Text variant="headline">{name}</Text>
         {caption ? (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text variant="caption" tone="secondary" numberOfLines={2}>
             {caption}
           </Text>
         ) : null}
@@ -63,7 +62,7 @@ export function OffClockCard({
   onClockInWithoutChoice,
 }: OffClockCardProps): ReactElement {
   const { t } = useLocalization();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowWindow();
   const { suggestion, hasSites } = overview;
   const [siteId, setSiteId] = useState<string | null | undefined>(suggestion?.site.id);
   const storedSite = useSelectableSite(siteId ?? null) ?? undefined;
@@ -74,8 +73,8 @@ export function OffClockCard({
     // This layout names no site, so it may assume only the one that the phone is inside.
     const isInside = suggestion?.reason === 'inside';
     return (
-      <Card hero style={styles.compactCard}>
-        <Row wrap>
+      <HeroCard>
+        <Row wrap style={!isNarrow && styles.compactRow}>
           <OffClockStatus overview={overview} variant="headline" />
           <Button
             variant="tinted"
@@ -86,12 +85,13 @@ export function OffClockCard({
             onPress={isInside ? () => onClockIn(suggestion.site) : onClockInWithoutChoice}
           />
         </Row>
-      </Card>
+      </HeroCard>
     );
   }
 
   function selectSite(): void {
     requestSite({
+      title: t('today.sitePicker.clockIn'),
       selectedSiteId: site && site.id,
       nullOption: 'noSite',
       onSelect: (selectedSite) => setSiteId(selectedSite?.id ?? null),
@@ -99,7 +99,7 @@ export function OffClockCard({
   }
 
   return (
-    <Card hero tone="success" gap="lg">
+    <HeroCard tone="success" gap="lg">
       <OffClockStatus overview={overview} variant="heading" />
       <SiteSelector
         site={site}
@@ -113,7 +113,7 @@ export function OffClockCard({
         label={t('today.offClock.clockIn')}
         onPress={site === undefined ? onClockInWithoutChoice : () => onClockIn(site)}
       />
-    </Card>
+    </HeroCard>
   );
 }
 
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  compactCard: { paddingVertical: spacing.lg, paddingRight: spacing.lg },
+  compactRow: { marginVertical: -spacing.xs, marginRight: -spacing.xs },
   compactButton: {
     minHeight: sizes.largeButton,
     flexGrow: 1,

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   type ButtonAction,
-  Card,
   IconTile,
   Row,
   Stack,
@@ -15,16 +14,17 @@ import type { Confirmation } from '@/domain/detection/answers';
 import type { Prompt, PromptTimes } from '@/domain/detection/prompt';
 import type { Site } from '@/domain/site';
 import { useClockLocalization } from '@/hooks/today';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { radius, spacing, useTheme } from '@/theme';
 
+import { HeroCard } from './HeroCard';
 import { countMinutes, describePrompt, getConfirmLabel, PROMPT_STYLES } from './promptContent';
 import { PromptSteps } from './PromptSteps';
-import { useIsNarrow } from './useIsNarrow';
 
 interface PromptCardProps {
   prompt: Prompt;
   runningSite: Site | null;
-  /** Whether this card has the screen's one filled button. */
+  /** Whether this card is tinted and has the screen's one filled button. */
   isPrimary: boolean;
   onConfirm: (confirmation: Confirmation) => void;
   onEditTimes: (prompt: Prompt) => void;
@@ -48,7 +48,7 @@ export function PromptCard({
   const localization = useClockLocalization();
   const { t, formatClockTime, formatMinutes } = localization;
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowWindow();
   const { icon, tone } = PROMPT_STYLES[prompt.kind];
   const { title, caption } = describePrompt(prompt, runningSite, localization);
   const promptId = prompt.id;
@@ -78,10 +78,15 @@ export function PromptCard({
 
   const { main, alternative } = getActions();
   return (
-    <Card hero tone={tone} role="group" aria-label={title} style={styles.card}>
+    <HeroCard tone={isPrimary ? tone : undefined} role="group" aria-label={title}>
       <Row gap="md">
         <View style={[styles.icon, { backgroundColor: colors.card }]}>
-          <IconTile variant="plain" icon={icon} tone={tone} size={isNarrow ? 36 : 44} />
+          <IconTile
+            variant={isPrimary ? 'plain' : 'tinted'}
+            icon={icon}
+            tone={tone}
+            size={isNarrow ? 36 : 44}
+          />
         </View>
         <Stack flex gap="none">
           <Text role="heading" variant="headline">
@@ -103,9 +108,11 @@ export function PromptCard({
       {prompt.kind === 'switch' && prompt.canCountDrive && (
         <Button
           variant="tinted"
+          icon={isNarrow ? undefined : 'car'}
           label={t('today.prompts.switch.countDrive', {
             duration: formatMinutes(countMinutes(prompt.times.shiftEnd, prompt.times.start)),
           })}
+          style={[styles.driveButton, { backgroundColor: colors.card, borderColor: colors.border }]}
           onPress={() => onConfirm({ promptId, countDrive: true })}
         />
       )}
@@ -119,13 +126,13 @@ export function PromptCard({
           onPress={() => onDismiss(prompt)}
         />
       </Row>
-    </Card>
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.md },
   icon: { borderRadius: radius.chip },
-  links: { marginTop: -spacing.xs, marginHorizontal: -spacing.sm },
+  driveButton: { borderWidth: 1 },
+  links: { marginTop: -spacing.xs, marginBottom: -spacing.sm, marginHorizontal: -spacing.sm },
   link: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
 });

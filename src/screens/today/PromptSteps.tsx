@@ -35,7 +35,7 @@ export function PromptSteps({ prompt, runningSite }: PromptStepsProps): ReactEle
         return (
           <Row key={field} accessible>
             <ColorDot color={site?.color ?? colors.neutral} />
-            <Text variant="caption" numberOfLines={2} style={styles.label}>
+            <Text variant="caption" numberOfLines={3} style={styles.label}>
               {site
                 ? t(`today.prompts.${labelKey}`, { site: getSiteName(site, t) })
                 : t('today.timeEditor.fields.shiftEnd')}

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, type BadgeProps, Card, ColorDot, Icon, Row, Text, Touchable } from '@/components';
+import { Badge, type BadgeProps, ColorDot, Icon, Text, Touchable } from '@/components';
 import type { TimeEntry } from '@/domain/entry';
 import { findOpenBreak } from '@/domain/runningEntry';
 import type { WithSite } from '@/domain/site';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { getSiteName } from '@/locales/siteName';
 import { spacing, useTheme } from '@/theme';
 
+import { HeroCard } from './HeroCard';
 import { ShiftButtons, type ShiftButtonsProps } from './ShiftButtons';
 import { ShiftSummary } from './ShiftSummary';
 import { BreakTimer, ShiftTimer } from './ShiftTimer';
-import { useIsNarrow } from './useIsNarrow';
 
 interface RunningShiftCardProps extends Omit<ShiftButtonsProps, 'isOnBreak'> {
   entry: WithSite<TimeEntry>;
@@ -28,7 +29,7 @@ export function RunningShiftCard({
 }: RunningShiftCardProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowWindow();
   const openBreak = findOpenBreak(entry);
   const siteName = getSiteName(entry.site, t);
   const tone = openBreak ? 'warning' : 'info';
@@ -37,16 +38,16 @@ export function RunningShiftCard({
     : { tone: 'success', icon: 'ellipse', label: t('today.running.onClock') };
 
   return (
-    <Card hero tone={buttonProps.isCompact ? undefined : tone} style={styles.card}>
+    <HeroCard tone={buttonProps.isCompact ? undefined : tone}>
       <View style={styles.status}>
-        <Row justify="space-between">
+        <View style={styles.header}>
           <Touchable
             aria-label={t('today.running.siteLabel', { site: siteName })}
             style={styles.site}
             onPress={onCorrectSite}
           >
             <ColorDot color={entry.site?.color ?? colors.neutral} />
-            <Text variant="headline" numberOfLines={2}>
+            <Text variant="headline" numberOfLines={3}>
               {siteName}
             </Text>
             {!isNarrow && <Icon name="chevron-down" tone="secondary" size={14} />}
@@ -54,26 +55,33 @@ export function RunningShiftCard({
           <View style={styles.badge}>
             <Badge {...badge} icon={isNarrow ? undefined : badge.icon} />
           </View>
-        </Row>
+        </View>
         <ShiftTimer entry={entry} />
         <ShiftSummary entry={entry} onCorrectStart={onCorrectStart} />
       </View>
       {openBreak && <BreakTimer openBreak={openBreak} />}
       <ShiftButtons {...buttonProps} isOnBreak={openBreak !== null} />
-    </Card>
+    </HeroCard>
   );
 }
 
 // The site and the summary are touch targets taller than their text, so the space around them shrinks.
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm },
-  status: { marginBottom: -spacing.sm },
+  status: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  // Next to a long name or large text, the badge wraps above the name instead of truncating it.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   site: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexShrink: 1,
+    maxWidth: '100%',
     gap: 6,
     paddingVertical: spacing.sm,
   },
-  badge: { maxWidth: '50%' },
+  badge: { paddingTop: spacing.md },
 });

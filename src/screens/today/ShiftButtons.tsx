@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps, Row } from '@/components';
 import { useIsPro } from '@/hooks/pro';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { sizes, spacing } from '@/theme';
-
-import { useIsNarrow } from './useIsNarrow';
 
 export interface ShiftButtonsProps {
   isOnBreak: boolean;
@@ -32,7 +31,7 @@ export function ShiftButtons({
 }: ShiftButtonsProps): ReactElement {
   const { t } = useLocalization();
   const isPro = useIsPro();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowWindow();
 
   const clockOut: ButtonProps = {
     label: t(isCompact ? 'today.running.clockOutNow' : 'today.running.clockOut'),

@@ -6,6 +6,7 @@ import type { TimeEntry } from '@/domain/entry';
 import { sumFinishedBreakMinutes } from '@/domain/shiftTimer';
 import { useShiftEarnings } from '@/hooks/earnings';
 import { useClockLocalization, useMinuteTick } from '@/hooks/today';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { spacing } from '@/theme';
 
 interface ShiftSummaryProps {
@@ -16,6 +17,7 @@ interface ShiftSummaryProps {
 /** The start, breaks and earnings of the running `entry`. The whole line is the start's button. */
 export function ShiftSummary({ entry, onCorrectStart }: ShiftSummaryProps): ReactElement {
   const { t, formatClockTime, formatMinutes } = useClockLocalization();
+  const isNarrow = useIsNarrowWindow();
   const amount = useShiftEarnings(useMinuteTick(entry));
   const breakMinutes = sumFinishedBreakMinutes(entry);
 
@@ -24,7 +26,7 @@ export function ShiftSummary({ entry, onCorrectStart }: ShiftSummaryProps): Reac
     details.push(t('today.running.breakTotal', { duration: formatMinutes(breakMinutes) }));
   }
   if (amount !== null) details.push(t('today.running.earned', { amount }));
-  const separator = details.length > 1 ? '\n' : ' · ';
+  const separator = details.length > 1 || isNarrow ? '\n' : ' · ';
 
   return (
     <Touchable

@@ -5,6 +5,7 @@ import { Button, Card, FieldError, playHaptic, Row, Stack } from '@/components';
 import { MINUTE_MS, type Timestamp, truncateToMinute, type ZonedTime } from '@/domain/dates';
 import { resolveNearestTime } from '@/domain/nearestTime';
 import { useClock, useNow, useToday } from '@/hooks/time';
+import { useIsNarrowWindow } from '@/hooks/windowSize';
 import { useLocalization } from '@/locales/LocalizationContext';
 import { spacing } from '@/theme';
 
@@ -31,6 +32,7 @@ export function TimeStepperField({
   const { getUtcOffsetMinutes } = useClock();
   const now = useNow(MINUTE_MS);
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
 
   function applyPickedTime(picked: ZonedTime, part: DateTimePart): void {
     const time = part === 'time' ? resolveNearestTime(picked, value, getUtcOffsetMinutes) : picked;
@@ -40,13 +42,14 @@ export function TimeStepperField({
   function renderStep(minutes: number): ReactElement {
     const steppedValue = truncateToMinute(value) + minutes * MINUTE_MS;
     const duration = formatMinutes(Math.abs(minutes));
+    const stepText = isNarrow ? Math.abs(minutes) : duration;
     const direction = minutes < 0 ? 'earlier' : 'later';
     return (
       <Button
         key={minutes}
         variant="tinted"
         size="small"
-        label={minutes < 0 ? `−${-minutes}` : `+${minutes}`}
+        label={minutes < 0 ? `−${stepText}` : `+${stepText}`}
         aria-label={t(`today.timeEditor.${direction}`, { label, duration })}
         disabled={minutes > 0 && steppedValue > now}
         style={styles.step}
