@@ -26,7 +26,8 @@ export function ShiftSummary({ entry, onCorrectStart }: ShiftSummaryProps): Reac
     details.push(t('today.running.breakTotal', { duration: formatMinutes(breakMinutes) }));
   }
   if (amount !== null) details.push(t('today.running.earned', { amount }));
-  const separator = details.length > 1 || isNarrow ? '\n' : ' · ';
+  const separator = isNarrow ? '\n' : ' · ';
+  const firstSeparator = details.length > 1 ? '\n' : separator;
 
   return (
     <Touchable
@@ -39,7 +40,7 @@ export function ShiftSummary({ entry, onCorrectStart }: ShiftSummaryProps): Reac
         <Text tone="primary" weight="semibold">
           {formatClockTime(entry.start)}
         </Text>
-        {details.length > 0 && separator + details.join(' · ')}
+        {details.length > 0 && firstSeparator + details.join(separator)}
       </Text>
     </Touchable>
   );
