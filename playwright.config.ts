@@ -32,7 +32,8 @@ export default defineConfig({
     ? []
     : [
         {
-          command: `npx expo export dev --platform web --no-minify && npx expo serve dev/dist --port ${PREVIEW_PORT}`,
+          command: `npx expo export --platform web --no-minify && npx expo serve --port ${PREVIEW_PORT}`,
+          cwd: 'dev',
           port: PREVIEW_PORT,
           timeout: 600_000,
           env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
