@@ -36,8 +36,12 @@ export function hasExpired(since: Timestamp, now: Timestamp): boolean {
 }
 
 function listArrivalPrompts(timeline: Timeline): ArrivalPrompt[] {
-  const reopenedVisits = timeline.provisionalVisits.map((visit) => ({ ...visit, end: Infinity }));
-  return listCandidates([...timeline.visits.filter(isOpen), ...reopenedVisits], timeline)
+  const openVisits = timeline.visits.filter(isOpen);
+  // An exit may be jitter, unless an arrival elsewhere has followed it.
+  const reopenedVisits = timeline.provisionalVisits
+    .filter((visit) => openVisits.every(({ start }) => start < visit.end))
+    .map((visit) => ({ ...visit, end: Infinity }));
+  return listCandidates([...openVisits, ...reopenedVisits], timeline)
     .filter((candidate) => isOpen(candidate) && !hasExpired(candidate.start, timeline.now))
     .map(({ visit, start }) => createArrivalPrompt(visit, start));
 }

@@ -32,6 +32,14 @@ describe('arrival prompt', () => {
     expect(app.formatPrompts()).toEqual([]);
   });
 
+  it('is withdrawn for a site that was passed, once the phone enters another', async () => {
+    await app.enterSite(SITE_A, '7:00');
+    await app.exitSite(SITE_A, '7:01');
+    await app.enterSite(SITE_B, '7:02');
+
+    expect(app.formatPrompts()).toEqual(['arrival B start=7:02']);
+  });
+
   it('starts the entry at a chosen time', async () => {
     await app.enterSite(SITE_A, '7:02');
     await app.confirmPrompt('arrival', '7:20', { times: { start: parseTime('6:45') } });
