@@ -66,7 +66,7 @@ export async function createScenario(options?: TestAppOptions) {
     return prompt.id;
   }
 
-  function confirm(prefix: string, time: string, choices: Partial<Confirmation> = {}) {
+  function confirmPromptAt(prefix: string, time: string, choices: Partial<Confirmation> = {}) {
     return runAt(time, () =>
       confirmPrompt(app.context, { promptId: getPromptId(prefix), ...choices }),
     );
@@ -76,7 +76,7 @@ export async function createScenario(options?: TestAppOptions) {
     runAt,
     formatPrompt,
     getPromptId,
-    confirmPrompt: confirm,
+    confirmPrompt: confirmPromptAt,
     enterSite: (site: Site, time: string) => crossBoundary('enter', site, time),
     exitSite: (site: Site, time: string) => crossBoundary('exit', site, time),
     setWifi: (ssid: string | null, time: string) =>
@@ -86,7 +86,7 @@ export async function createScenario(options?: TestAppOptions) {
       runAt(time, () => dismissPrompt(app.context, { promptId: getPromptId(prefix) })),
     async clockInOnArrival(site: Site, time: string) {
       await crossBoundary('enter', site, time);
-      return assertSaved(await confirm(`arrival ${site.name}`, time));
+      return assertSaved(await confirmPromptAt(`arrival ${site.name}`, time));
     },
     tapNotification: (
       notificationId: string,

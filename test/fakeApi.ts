@@ -20,8 +20,8 @@ const MEMBERSHIP = {
 
 type CallName = keyof ApiClient;
 
-/** Runs in place of a call. `handle` performs the server's side of it. */
-type Interceptor = (handle: () => Promise<unknown>) => Promise<unknown>;
+/** Runs in place of a call. `callHandler` performs the server's side of it. */
+type Interceptor = (callHandler: () => Promise<unknown>) => Promise<unknown>;
 
 /** An in-memory fake of the server, with one organization. */
 export interface FakeApi {
@@ -107,10 +107,10 @@ export function createFakeApi(): FakeApi {
         (handlers, name: CallName) =>
         (...args: unknown[]) => {
           calls.push({ name, args });
-          const handle = () => Reflect.apply(handlers[name], undefined, args);
+          const callHandler = () => Reflect.apply(handlers[name], undefined, args);
           const interceptor = interceptors.get(name);
           interceptors.delete(name);
-          return interceptor ? interceptor(handle) : handle();
+          return interceptor ? interceptor(callHandler) : callHandler();
         },
     });
   }
@@ -127,8 +127,8 @@ export function createFakeApi(): FakeApi {
       interceptors.set(name, () => Promise.reject(new ApiError(failure))),
     refuseNext: (name, code) => interceptors.set(name, () => Promise.reject(createRefusal(code))),
     dropNextResponse: (name) =>
-      interceptors.set(name, async (handle) => {
-        await Promise.allSettled([handle()]);
+      interceptors.set(name, async (callHandler) => {
+        await Promise.allSettled([callHandler()]);
         throw new ApiError({ kind: 'timeout' });
       }),
   };

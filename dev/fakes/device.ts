@@ -54,14 +54,14 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
   const location = createFakeLocation(storage, permissions);
   const network = createFakeNetwork(storage);
 
-  function deliver(callHandler: () => Promise<void>): void {
+  function enqueueDelivery(callHandler: () => Promise<void>): void {
     deliveries
       .enqueue('deviceEvents', callHandler)
       .catch((error: unknown) => options.logError('Device event handler failed', error));
   }
 
   function deliverRegionEvent(event: RegionEvent): void {
-    deliver(() => handlers.onRegionEvent(event));
+    enqueueDelivery(() => handlers.onRegionEvent(event));
   }
 
   return {
@@ -73,14 +73,14 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
     appState: createFakeAppState(options.isForeground),
     geofencing: createFakeGeofencing(storage, { location, permissions }, deliverRegionEvent),
     notifications: createFakeNotifications(storage, { clock, permissions }, (response) =>
-      deliver(() => handlers.onNotificationResponse(response)),
+      enqueueDelivery(() => handlers.onNotificationResponse(response)),
     ),
     shiftSurfaces: [createFakeShiftSurface()],
     filePicker: createFakeFilePicker(),
     sharing: createFakeSharing(),
     billing: createFakeBilling(storage, { clock, network }),
     deliverRegionEvent,
-    deliverClockShortcut: (shortcut) => deliver(() => handlers.onClockShortcut(shortcut)),
+    deliverClockShortcut: (shortcut) => enqueueDelivery(() => handlers.onClockShortcut(shortcut)),
     deliveries,
   };
 }

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Jobsite Timesheet',
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',

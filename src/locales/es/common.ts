@@ -1,7 +1,6 @@
 import type { Messages } from '../en';
 
 export const common: Messages['common'] = {
-  appName: 'Jobsite Timesheet',
   add: 'Agregar',
   back: 'Atrás',
   cancel: 'Cancelar',

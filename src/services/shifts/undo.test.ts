@@ -27,9 +27,9 @@ beforeEach(async () => {
   app = await createScenario();
 });
 
-const confirm = (prefix: string) =>
+const confirmPromptByPrefix = (prefix: string) =>
   confirmPrompt(app.context, { promptId: app.getPromptId(prefix) });
-const dismiss = (prefix: string) =>
+const dismissPromptByPrefix = (prefix: string) =>
   dismissPrompt(app.context, { promptId: app.getPromptId(prefix) });
 
 function readState() {
@@ -58,8 +58,8 @@ async function arrangeFinishedVisit() {
 
 const ACTIONS: [string, () => Promise<void>, () => Notice][] = [
   ['clock in', arrangeArrival, () => startShift(app.context, { siteId: null })],
-  ['confirm arrival', arrangeArrival, () => confirm('arrival')],
-  ['dismiss arrival', arrangeArrival, () => dismiss('arrival')],
+  ['confirm arrival', arrangeArrival, () => confirmPromptByPrefix('arrival')],
+  ['dismiss arrival', arrangeArrival, () => dismissPromptByPrefix('arrival')],
   ['clock out', arrangeShiftWithPrompts, () => endShift(app.context)],
   ['switch site', arrangeShiftWithPrompts, () => switchSite(app.context, { siteId: 'B' })],
   ['change site', arrangeShiftWithPrompts, () => changeShiftSite(app.context, { siteId: 'B' })],
@@ -70,12 +70,12 @@ const ACTIONS: [string, () => Promise<void>, () => Notice][] = [
   ],
   ['discard', arrangeShiftWithPrompts, () => discardShift(app.context)],
   ['start break', arrangeShiftWithPrompts, () => startBreak(app.context)],
-  ['confirm switch', arrangeShiftWithPrompts, () => confirm('switch')],
-  ['leave out absence', arrangeShiftWithPrompts, () => confirm('absence')],
-  ['dismiss absence', arrangeShiftWithPrompts, () => dismiss('absence')],
-  ['confirm departure', arrangeFinishedVisit, () => confirm('departure')],
-  ['dismiss departure', arrangeFinishedVisit, () => dismiss('departure')],
-  ['confirm visit', arrangeFinishedVisit, () => confirm('visit')],
+  ['confirm switch', arrangeShiftWithPrompts, () => confirmPromptByPrefix('switch')],
+  ['leave out absence', arrangeShiftWithPrompts, () => confirmPromptByPrefix('absence')],
+  ['dismiss absence', arrangeShiftWithPrompts, () => dismissPromptByPrefix('absence')],
+  ['confirm departure', arrangeFinishedVisit, () => confirmPromptByPrefix('departure')],
+  ['dismiss departure', arrangeFinishedVisit, () => dismissPromptByPrefix('departure')],
+  ['confirm visit', arrangeFinishedVisit, () => confirmPromptByPrefix('visit')],
 ];
 
 describe.each(ACTIONS)('%s', (_name, arrange, act) => {
