@@ -30,7 +30,7 @@ export const settings = {
     },
     location: {
       title: 'No location trail',
-      body: 'Your phone tells the app when you arrive at or leave a saved jobsite. The app keeps the jobsite and the time for 45 days. The only positions it saves are your jobsite pins.',
+      body: 'Your phone tells the app when you arrive at or leave a saved jobsite. The app keeps the jobsite and the time for 45 days, or longer while a running shift needs them. The only positions it saves are your jobsite pins.',
     },
     map: {
       title: 'The map',

@@ -32,7 +32,7 @@ export const settings: Messages['settings'] = {
     },
     location: {
       title: 'Sin historial de ubicaciones',
-      body: 'Tu teléfono avisa a la app cuando llegas a una obra guardada o sales de ella. La app conserva la obra y la hora durante 45 días. Las únicas posiciones que guarda son los puntos de tus obras.',
+      body: 'Tu teléfono avisa a la app cuando llegas a una obra guardada o sales de ella. La app conserva la obra y la hora durante 45 días, o más si un turno en curso los necesita. Las únicas posiciones que guarda son los puntos de tus obras.',
     },
     map: {
       title: 'El mapa',
