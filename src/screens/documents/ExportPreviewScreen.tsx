@@ -100,7 +100,9 @@ const styles = StyleSheet.create({
   document: {
     flex: 1,
     marginHorizontal: spacing.lg,
-    marginVertical: spacing.xs,
+    marginTop: spacing.xs,
+    // Clears the gradient above the page's footer, which would darken the white document.
+    marginBottom: spacing.lg,
     borderWidth: 1,
     borderRadius: radius.chip,
     overflow: 'hidden',
